@@ -1,0 +1,76 @@
+import type { Role } from "../schemas/fields";
+import { type Payload, physicianFields, type PhysicianFields } from "../schemas/payloads";
+import type { Physician, User } from "../schemas/records";
+import { Refusal } from "../wire/errors";
+import { locationOf } from "./geo";
+
+export type PhysicianEdit = Partial<Pick<Physician, keyof PhysicianFields>>;
+
+const FIELDS = physicianFields.keyof().options;
+export const REP_EDITABLE_FIELDS = ["phone", "address", "city", "officeHours"] as const;
+const OPEN_TO_REPS = new Set<string>([...REP_EDITABLE_FIELDS, "lat", "lng"]);
+
+function givenFields(payload: Payload<"physician">): PhysicianEdit {
+  const given = FIELDS.filter((field) => payload[field] !== undefined).map((field) => [field, payload[field]]);
+  const edit: PhysicianEdit = Object.fromEntries(given);
+  return "lat" in edit && !locationOf(edit) ? { ...edit, lat: null, lng: null } : edit;
+}
+
+export function newPhysician(id: string, author: Pick<User, "id" | "role">, payload: Payload<"physician">): Physician {
+  if (!payload.name || !payload.specialty) {
+    throw new Refusal(
+      "unknown_physician",
+      "This physician is not on record, and a new one needs a name and a specialty",
+    );
+  }
+  return {
+    id,
+    name: payload.name,
+    specialty: payload.specialty,
+    institution: "",
+    address: "",
+    city: "",
+    phone: "",
+    officeHours: "",
+    lat: null,
+    lng: null,
+    externalId: null,
+    ...givenFields(payload),
+    status: author.role === "rep" ? "pending" : "approved",
+    createdBy: author.id,
+    mergedInto: null,
+    reviewReason: null,
+    updatedAt: payload.updatedAt,
+  };
+}
+
+/** The fields that an edit sets, once it is known that this role may set them. */
+export function permittedEdit(physician: Physician, role: Role, payload: Payload<"physician">): PhysicianEdit {
+  if (payload.status && payload.status !== physician.status) {
+    throw new Refusal("forbidden", "Only a review changes a physician's status");
+  }
+  const edit = givenFields(payload);
+  if (role !== "rep") return edit;
+  const changed = FIELDS.filter((field) => field in edit && edit[field] !== physician[field]);
+  if (changed.some((field) => !OPEN_TO_REPS.has(field))) {
+    throw new Refusal("forbidden", "A representative can change only the phone, address, city and office hours");
+  }
+  if (locationOf(physician) && changed.some((field) => field === "lat" || field === "lng")) {
+    throw new Refusal("location_already_set", "This physician already has a location. Ask your supervisor to move it");
+  }
+  return edit;
+}
+
+export function reviewedPhysician(physician: Physician, review: Payload<"physicianReview">): Physician {
+  if (physician.status !== "pending") throw new Refusal("already_reviewed", "This physician has already been reviewed");
+  return {
+    ...physician,
+    status: review.decision === "approve" ? "approved" : "rejected",
+    mergedInto: review.decision === "merge" ? (review.mergeInto ?? null) : null,
+    reviewReason: review.reason || null,
+  };
+}
+
+/** Whether a new visit or stop may name this physician. One recorded before a rejection still counts. */
+export const isVisitable = (physician: Pick<Physician, "status" | "createdBy">, repId: string): boolean =>
+  physician.status === "approved" || (physician.status === "pending" && physician.createdBy === repId);

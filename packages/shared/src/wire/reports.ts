@@ -1,0 +1,58 @@
+import * as z from "zod";
+import * as field from "../schemas/fields";
+import { visitRecord } from "../schemas/records";
+
+export const dashboardQuery = z
+  .object({ from: field.day, to: field.day, repId: field.id.optional(), today: field.day.optional() })
+  .refine((query) => query.to >= query.from, { path: ["to"], error: "The end must be on or after the start" });
+
+const repFigures = z.object({
+  repId: z.guid(),
+  name: z.string(),
+  visits: z.int(),
+  visitTarget: z.number(),
+  samples: z.int(),
+  physiciansCovered: z.int(),
+  plannedStops: z.int(),
+  completedStops: z.int(),
+  routeEffectiveness: z.number().nullable(),
+  minutesInVisits: z.number(),
+  objectives: z.array(
+    z.object({
+      id: z.guid(),
+      metric: field.metric,
+      periodStart: z.iso.date(),
+      periodEnd: z.iso.date(),
+      target: z.int(),
+      achieved: z.int(),
+    }),
+  ),
+});
+
+export const dashboardReply = z.object({
+  reps: z.array(repFigures),
+  sales: z.array(z.object({ productId: z.guid(), name: z.string(), units: z.int(), amount: z.number() })),
+});
+
+export const visitListQuery = z.object({
+  from: field.day.optional(),
+  to: field.day.optional(),
+  repId: field.id.optional(),
+  physicianId: field.id.optional(),
+  flagged: z.stringbool().optional(),
+  after: z.string().max(200).optional(),
+});
+export const visitListReply = z.object({ visits: z.array(visitRecord), next: z.string().nullable() });
+
+export const positionsReply = z.object({
+  positions: z.array(
+    z.object({ repId: z.guid(), lat: z.number(), lng: z.number(), accuracyM: z.number(), at: z.iso.datetime() }),
+  ),
+});
+
+export type DashboardQuery = z.infer<typeof dashboardQuery>;
+export type Dashboard = z.infer<typeof dashboardReply>;
+export type RepFigures = z.infer<typeof repFigures>;
+export type VisitListQuery = z.infer<typeof visitListQuery>;
+export type VisitList = z.infer<typeof visitListReply>;
+export type TeamPosition = z.infer<typeof positionsReply>["positions"][number];
