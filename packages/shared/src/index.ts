@@ -6,6 +6,7 @@ export * from "./schemas/records";
 export * from "./schemas/visitPayloads";
 export * from "./wire/accounts";
 export * from "./wire/errors";
+export * from "./wire/materials";
 export * from "./wire/reports";
 export * from "./wire/sync";
 export * from "./rules/calendar";
