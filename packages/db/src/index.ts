@@ -1,1 +1,12 @@
-export {};
+import type { PgTable } from "drizzle-orm/pg-core";
+import * as schema from "./schema";
+
+export { type Database, type Db, queryRows } from "./database";
+export { FolderInUseError } from "./engines/embedded";
+export { isUnavailable } from "./engines/postgres";
+export { ensureSystemRows } from "./migrate";
+export { type DatabaseOptions, openDatabase } from "./open";
+export * from "./schema";
+
+/** Every table, each after those that it refers to. */
+export const allTables: PgTable[] = [...new Set([schema.materials, ...Object.values(schema)])];
