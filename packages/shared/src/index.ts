@@ -5,6 +5,7 @@ export * from "./schemas/payloads";
 export * from "./schemas/records";
 export * from "./schemas/visitPayloads";
 export * from "./wire/accounts";
+export * from "./wire/erp";
 export * from "./wire/errors";
 export * from "./wire/materials";
 export * from "./wire/reports";
