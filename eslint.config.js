@@ -43,6 +43,15 @@ export default defineConfig(
       "react-hooks/rules-of-hooks": "error",
       "react-hooks/exhaustive-deps": "error",
       "i18next/no-literal-string": "error",
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            "ImportDeclaration[importKind='value'][source.value=/^(lucide-react-native(.icons)?|date-fns|@expo-google-fonts.outfit)$/]",
+          message:
+            "Metro bundles the whole package. Import one file: lucide-react-native/icons/map-pin, date-fns/addDays.",
+        },
+      ],
     },
   },
   layer("packages/shared", [...own("db", "device", "api", "mobile"), ...appOnly, "node:*"]),

@@ -1,0 +1,23 @@
+const path = require("node:path");
+
+const lucide = path.dirname(require.resolve("lucide-react-native"));
+
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ["<rootDir>/{src,test}/**/*.test.{ts,tsx}"],
+  resolver: "react-native-worklets/jest/resolver.js",
+  setupFiles: ["react-native-gesture-handler/jestSetup.js"],
+  setupFilesAfterEnv: ["<rootDir>/test/setup.js"],
+  moduleNameMapper: {
+    "^@/(.*)$": "<rootDir>/src/$1",
+    "^lucide-react-native/icons/(.*)$": `${lucide}/icons/$1.js`,
+  },
+  transformIgnorePatterns: [
+    "/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/flash-list|uuid))",
+    "/node_modules/react-native-reanimated/plugin/",
+    "/node_modules/@react-native/babel-preset/",
+  ],
+});
+
+module.exports = { projects: [project("ios"), project("android")], testTimeout: 60_000 };

@@ -1,0 +1,57 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="light dark" />
+    <meta name="theme-color" content="#F0F9FF" media="(prefers-color-scheme: light)" />
+    <meta name="theme-color" content="#020617" media="(prefers-color-scheme: dark)" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html {
+        --focus: #0369a1;
+        background: #f0f9ff;
+      }
+      @media (prefers-color-scheme: dark) {
+        html {
+          --focus: #38bdf8;
+          background: #020617;
+        }
+      }
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      /* The white halo keeps the ring visible on the hero's gradient. */
+      [tabindex="0"]:not(input, textarea):focus-visible {
+        outline: 2px solid var(--focus);
+        outline-offset: 2px;
+        box-shadow: 0 0 0 2px #fff;
+      }
+      /* A field's frame shows its focus. */
+      input,
+      textarea {
+        outline: none;
+      }
+      @media (prefers-reduced-motion: no-preference) {
+        [role][tabindex="0"] {
+          transition: transform 120ms ease-out;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>FieldVisit needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,114 @@
+import Check from "lucide-react-native/icons/check";
+import type { ReactNode } from "react";
+import { makeStyles, radius, space, useTheme } from "@/theme";
+import { toggled, type Option } from "./option";
+import { Inline } from "./Stack";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+interface ChipProps extends Omit<Option, "value" | "detail"> {
+  checked?: boolean;
+  role?: "checkbox" | "radio" | "button";
+  onPress: () => void;
+}
+
+/** One chip: a filter that is on or off, or with `role="button"` a suggestion. */
+export function Chip({
+  label,
+  icon,
+  tone = "primary",
+  checked = false,
+  role = "checkbox",
+  disabled,
+  onPress,
+}: ChipProps): ReactNode {
+  const { colors, tones } = useTheme();
+  const styles = useStyles();
+  const { ink, tint, onTint } = tones[tone];
+  const color = checked ? onTint : colors.muted;
+  const Icon = checked ? Check : icon;
+  return (
+    <Touchable
+      label={label}
+      role={role}
+      aria-checked={role === "button" ? undefined : checked}
+      disabled={disabled}
+      onPress={onPress}
+      style={[styles.chip, checked && { backgroundColor: tint, borderColor: ink }, disabled && styles.disabled]}
+    >
+      {Icon && <Icon size={16} strokeWidth={2.5} color={color} />}
+      <Text variant="label" style={{ color }}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+interface ChipsProps<Value extends string, Chosen, Next> {
+  /** The group's spoken name. */
+  label: string;
+  options: readonly Option<Value>[];
+  value: Chosen;
+  onChange: (value: Next) => void;
+}
+
+/** Wrapping chips, of which one is chosen. */
+export function Chips<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChipsProps<Value, Value | null | undefined, Value>): ReactNode {
+  return (
+    <Inline role="radiogroup" aria-label={label}>
+      {options.map((option) => (
+        <Chip
+          key={option.value}
+          {...option}
+          role="radio"
+          checked={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </Inline>
+  );
+}
+
+/** Wrapping chips, of which any number are chosen; the value keeps the order of choosing. */
+export function MultiChips<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChipsProps<Value, readonly Value[], Value[]>): ReactNode {
+  return (
+    <Inline role="group" aria-label={label}>
+      {options.map((option) => (
+        <Chip
+          key={option.value}
+          {...option}
+          checked={value.includes(option.value)}
+          onPress={() => onChange(toggled(value, option.value))}
+        />
+      ))}
+    </Inline>
+  );
+}
+
+const useStyles = makeStyles(({ colors, shadows }) => ({
+  chip: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    maxWidth: "100%",
+    gap: 6,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderRadius: radius.hero,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+    boxShadow: shadows.card,
+  },
+  disabled: { opacity: 0.5 },
+}));

@@ -1,0 +1,155 @@
+import BottomSheet, { BottomSheetView, type BottomSheetBackgroundProps } from "@gorhom/bottom-sheet";
+import X from "lucide-react-native/icons/x";
+import { useRef, useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { KeyboardAvoidingView, Modal, useWindowDimensions, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { Easing } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { layout, makeStyles, motion, radius, space, ThemeContext, useSystemTheme } from "@/theme";
+import { FormScroll } from "./FormScroll";
+import { IconButton } from "./IconButton";
+import { OverlayHost } from "./OverlayHost";
+import { Scrim } from "./Scrim";
+import { Text } from "./Text";
+
+interface SheetProps {
+  open: boolean;
+  title: string;
+  /** Asked for by the close button, the scrim, a drag down, Escape and Android's back. */
+  onClose: () => void;
+  /** Stays under the title: a search field. */
+  toolbar?: ReactNode;
+  /** The main action. It stays above the keyboard. */
+  footer?: ReactNode;
+  /** False for a tall sheet whose content scrolls itself: a `List`. */
+  scroll?: boolean;
+  children: ReactNode;
+}
+
+const HANDLE_HEIGHT = 24;
+const SLIDE = { duration: motion.normal, easing: Easing.out(Easing.cubic) };
+
+/** A modal bottom sheet, as tall as its content. Children mount only while it is open, and any field works inside. */
+export function Sheet({ open, ...panel }: SheetProps): ReactNode {
+  const theme = useSystemTheme();
+  if (!open) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={["portrait", "landscape"]}
+      aria-label={panel.title}
+      onRequestClose={panel.onClose}
+    >
+      <ThemeContext value={theme}>
+        <Panel {...panel} />
+        <OverlayHost />
+      </ThemeContext>
+    </Modal>
+  );
+}
+
+// The library's own background and handle announce themselves as sliders with no value.
+const Background = ({ style }: BottomSheetBackgroundProps): ReactNode => (
+  <View style={[style, useStyles().background]} />
+);
+const Handle = (): ReactNode => <View style={useStyles().grip} />;
+
+function Panel({ title, onClose, toolbar, footer, scroll = true, children }: Omit<SheetProps, "open">): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const sheet = useRef<BottomSheet>(null);
+  const [room, setRoom] = useState(useWindowDimensions().height);
+  const tallest = room - insets.top - HANDLE_HEIGHT - space.xxl;
+
+  const draggedAway = (): void => {
+    onClose();
+    // The owner may keep the sheet, to ask about unsaved text.
+    sheet.current?.expand();
+  };
+
+  return (
+    <GestureHandlerRootView style={styles.fill} onAccessibilityEscape={onClose}>
+      <Scrim onPress={onClose} />
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        pointerEvents="box-none"
+        style={styles.fill}
+      >
+        <View
+          pointerEvents="box-none"
+          style={styles.column}
+          onLayout={(event) => setRoom(event.nativeEvent.layout.height)}
+        >
+          <BottomSheet
+            ref={sheet}
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            animationConfigs={SLIDE}
+            enablePanDownToClose
+            enableContentPanningGesture={false}
+            backgroundComponent={Background}
+            handleComponent={Handle}
+            onClose={draggedAway}
+          >
+            <BottomSheetView>
+              <View style={[{ paddingBottom: insets.bottom }, scroll ? { maxHeight: tallest } : { height: tallest }]}>
+                <View style={styles.header}>
+                  <Text variant="title" role="heading" aria-level={2} numberOfLines={2} style={styles.fill}>
+                    {title}
+                  </Text>
+                  <IconButton icon={X} label={t("common.close")} onPress={onClose} />
+                </View>
+                {!!toolbar && <View style={styles.bar}>{toolbar}</View>}
+                {scroll ? (
+                  <FormScroll contentContainerStyle={styles.content}>{children}</FormScroll>
+                ) : (
+                  <View style={styles.fill}>{children}</View>
+                )}
+                {!!footer && <View style={[styles.bar, styles.footer]}>{footer}</View>}
+              </View>
+            </BottomSheetView>
+          </BottomSheet>
+        </View>
+      </KeyboardAvoidingView>
+    </GestureHandlerRootView>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  fill: { flex: 1 },
+  column: { flex: 1, width: "100%", maxWidth: layout.column, alignSelf: "center" },
+  background: {
+    pointerEvents: "none",
+    backgroundColor: colors.ground,
+    borderTopLeftRadius: radius.hero,
+    borderTopRightRadius: radius.hero,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.hairline,
+  },
+  grip: {
+    alignSelf: "center",
+    width: 40,
+    height: 4,
+    marginVertical: (HANDLE_HEIGHT - 4) / 2,
+    borderRadius: radius.pill,
+    backgroundColor: colors.outline,
+  },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+    paddingLeft: space.xl,
+    paddingRight: space.lg,
+    paddingBottom: space.md,
+  },
+  bar: { paddingHorizontal: space.lg, paddingBottom: space.md, gap: space.sm },
+  footer: { paddingTop: space.sm },
+  content: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.lg, gap: space.lg },
+}));

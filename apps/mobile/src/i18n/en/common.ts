@@ -1,0 +1,16 @@
+export const common = {
+  appName: "FieldVisit",
+  add: "Add",
+  back: "Back",
+  cancel: "Cancel",
+  clear: "Clear",
+  close: "Close",
+  delete: "Delete",
+  done: "Done",
+  edit: "Edit",
+  loading: "Loading",
+  retry: "Try again",
+  save: "Save",
+  saved: "Saved",
+  search: "Search",
+} as const;

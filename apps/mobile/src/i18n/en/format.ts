@@ -1,0 +1,11 @@
+/** Units, and date-fns patterns. */
+export const format = {
+  day: { short: "d MMM", medium: "d MMM yyyy", weekday: "EEE d MMM", long: "EEEE d MMMM", month: "MMMM yyyy" },
+  time: "HH:mm",
+  dateTime: "d MMM yyyy, HH:mm",
+  metres: "{{value}} m",
+  kilometres: "{{value}} km",
+  minutes: "{{minutes}} min",
+  hoursMinutes: "{{hours}} h {{minutes}} min",
+  justNow: "just now",
+} as const;

@@ -1,0 +1,3 @@
+export { common } from "./common";
+export { format } from "./format";
+export { kit } from "./kit";

@@ -1,0 +1,2 @@
+export * from "./formatters";
+export { describeError, i18n, translateSentence } from "./instance";

@@ -1,0 +1,20 @@
+import { jest } from "@jest/globals";
+import { setUpTests } from "react-native-reanimated";
+
+setUpTests();
+
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+
+// Nothing is laid out under Jest, so lists are given a phone's size to fill.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
+  const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+    measureParentSize: box(844),
+    measureFirstChildLayout: box(844),
+    measureItemLayout: box(64),
+  };
+});
