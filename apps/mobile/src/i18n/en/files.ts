@@ -1,0 +1,3 @@
+export const files = {
+  tooLarge: "{{name}} is larger than {{megabytes}} MB. Choose a smaller file",
+} as const;
