@@ -1,1 +1,15 @@
-export {};
+export { ApiClient, type SessionKeeper, signIn } from "./api/ApiClient";
+export { bytes, jsonAs, noContent, type RequestOptions, type Server } from "./api/request";
+export { RequestError } from "./api/RequestError";
+export { Device, type Query } from "./Device";
+export * from "./ports";
+export * from "./queries/day";
+export * from "./queries/physicians";
+export * from "./queries/queue";
+export * from "./queries/stock";
+export type { PendingOp } from "./queue/ops";
+export type { Reader, Topic } from "./store/Reader";
+export type { SyncStatus } from "./sync/SyncLoop";
+export { correctClosedVisit, type CorrectionInput, recordMissed } from "./visit/closedVisits";
+export { type VisitDraft, withOutcome, withoutPromotion, withProduct, withPromotion } from "./visit/draft";
+export type { OpenVisitState } from "./visit/OpenVisit";

@@ -40,7 +40,11 @@ export function officeMovement(
 }
 
 /** A delivery and its movement share one id, which is how a device tells that the server has counted it. */
-export function deliveryMovement(visit: Visit, { id, stockLotId, qty }: Delivery, at: string): StockMovement {
+export function deliveryMovement(
+  visit: Pick<Visit, "id" | "repId">,
+  { id, stockLotId, qty }: Delivery,
+  at: string,
+): StockMovement {
   return { id, stockLotId, repId: visit.repId, type: "delivery", qty: -qty, visitId: visit.id, reason: null, at };
 }
 

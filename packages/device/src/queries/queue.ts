@@ -1,0 +1,31 @@
+import { isDiscardable } from "../queue/discardable";
+import { IS_RECORD, MAX_ATTEMPTS, type PendingOp, selectOps } from "../queue/ops";
+import type { Reader } from "../store/Reader";
+
+export async function pendingCount(db: Reader): Promise<number> {
+  const [row] = await db.rows<{ count: number }>(
+    ["queue"],
+    `SELECT count(*) AS count FROM ops WHERE state = 'waiting' AND ${IS_RECORD}`,
+  );
+  return row?.count ?? 0;
+}
+
+/** By record id, for each record that the server does not have yet: why it was refused, or null while it just waits. */
+export async function unsentRecords(db: Reader): Promise<Record<string, { error: string | null }>> {
+  const rows = await db.rows<{ id: string; error: string | null }>(
+    ["queue"],
+    `SELECT record_id AS id, max(error) AS error FROM ops WHERE state = 'waiting' AND ${IS_RECORD} GROUP BY record_id`,
+  );
+  return Object.fromEntries(rows.map(({ id, error }) => [id, { error }]));
+}
+
+export type FailedOp = PendingOp & { discardable: boolean };
+
+/** Ops that have been refused five times. */
+export async function failedOps(db: Reader): Promise<FailedOp[]> {
+  const failed: FailedOp[] = [];
+  for (const op of await selectOps(db, `state = 'waiting' AND attempts >= ${MAX_ATTEMPTS}`)) {
+    failed.push({ ...op, discardable: await isDiscardable(db, op) });
+  }
+  return failed;
+}

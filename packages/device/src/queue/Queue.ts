@@ -1,0 +1,106 @@
+import { type DeletableEntity, type Entity, type PayloadInput, payloadSchemas, Refusal } from "@fieldvisit/shared";
+import { layOn, rebase } from "../overlay/rebase";
+import type { Clock } from "../ports";
+import type { Store } from "../store/Store";
+import type { Writer } from "../store/Writer";
+import { isDiscardable } from "./discardable";
+import { type Change, MAX_ATTEMPTS, MAX_QUEUED_PINGS, type NewOp, type PendingOp, selectOps } from "./ops";
+
+/** A checked change. It uses the server's own schema, so a malformed op never reaches the queue. */
+export function upsertOf<E extends Entity>(entity: E, recordId: string, input: PayloadInput<E>): Change {
+  const parsed = payloadSchemas[entity].safeParse(input);
+  if (!parsed.success) throw new Refusal("invalid", parsed.error.issues[0]?.message ?? parsed.error.message);
+  return { op: "upsert", entity, recordId, payload: parsed.data } as Change;
+}
+
+export const deleteOf = (entity: DeletableEntity, recordId: string): Change => ({
+  op: "delete",
+  entity,
+  recordId,
+  payload: {},
+});
+
+/** The one way in which a record is written on the device: the record and its op, in one transaction. */
+export class Queue {
+  constructor(
+    private readonly store: Store,
+    private readonly clock: Clock,
+    private readonly newId: () => string,
+    private readonly onQueued: () => void,
+  ) {}
+
+  async save<E extends Entity>(entity: E, recordId: string, payload: PayloadInput<E>): Promise<void> {
+    await this.commit(async () => upsertOf(entity, recordId, payload));
+  }
+
+  async remove(entity: DeletableEntity, recordId: string): Promise<void> {
+    await this.commit(async () => deleteOf(entity, recordId));
+  }
+
+  /** For a command that reads or writes more in the same transaction. */
+  async commit(prepare: (db: Writer) => Promise<Change>): Promise<void> {
+    await this.store.write(async (db) => {
+      const op: NewOp = { ...(await prepare(db)), id: this.newId(), createdAt: this.clock.now().toISOString() };
+      await db.run(
+        ["queue"],
+        "INSERT INTO ops (id, entity, record_id, op, created_at, payload) VALUES (?, ?, ?, ?, ?, ?)",
+        ...[op.id, op.entity, op.recordId, op.op, op.createdAt, JSON.stringify(op.payload)],
+      );
+      await layOn(db, op);
+      if (op.entity === "ping") await dropOldestPings(db);
+    });
+    this.onQueued();
+  }
+
+  /** Also tries the ops behind it, which may have been refused because it was. */
+  async retry(opId: string): Promise<void> {
+    await this.store.write((db) =>
+      db.run(
+        ["queue"],
+        `UPDATE ops SET attempts = min(attempts, ${MAX_ATTEMPTS - 1})
+         WHERE state = 'waiting' AND seq >= (SELECT seq FROM ops WHERE id = ?)`,
+        opId,
+      ),
+    );
+    this.onQueued();
+  }
+
+  /** Corrects a refused op in its place in the queue. It gets a new id, so that the server judges the new content. */
+  async amend<E extends Entity>(opId: string, entity: E, payload: PayloadInput<E>): Promise<void> {
+    await this.store.write(async (db) => {
+      const refused = await refusedOp(db, opId);
+      const change = upsertOf(entity, refused.recordId, payload);
+      await rebase(db, () =>
+        db.run(
+          ["queue"],
+          "UPDATE ops SET id = ?, payload = ?, attempts = 0, error = NULL, error_code = NULL WHERE id = ? AND entity = ?",
+          ...[this.newId(), JSON.stringify(change.payload), opId, entity],
+        ),
+      );
+    });
+    this.onQueued();
+  }
+
+  discard(opId: string): Promise<void> {
+    return this.store.write(async (db) => {
+      if (!(await isDiscardable(db, await refusedOp(db, opId)))) {
+        throw new Refusal("not_discardable", "A closed visit, and a new physician who has one, cannot be discarded");
+      }
+      await rebase(db, () => db.run(["queue"], "DELETE FROM ops WHERE id = ?", opId));
+    });
+  }
+}
+
+async function refusedOp(db: Writer, opId: string): Promise<PendingOp> {
+  const [op] = await selectOps(db, "id = ? AND state = 'waiting' AND error IS NOT NULL", opId);
+  if (!op) throw new Refusal("not_refused", "This record has been sent in the meantime");
+  return op;
+}
+
+const dropOldestPings = (db: Writer): Promise<void> =>
+  db.run(
+    [],
+    `DELETE FROM ops WHERE seq IN
+       (SELECT seq FROM ops WHERE state = 'waiting' AND entity = 'ping' ORDER BY seq DESC LIMIT -1 OFFSET ?)`,
+    MAX_QUEUED_PINGS,
+  );

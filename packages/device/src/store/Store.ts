@@ -1,0 +1,51 @@
+import { Mutex } from "async-mutex";
+import type { SqlHandle } from "../ports";
+import { Reader, type Topic } from "./Reader";
+import { Writer } from "./Writer";
+
+export type ChangeListener = (topics: ReadonlySet<Topic>) => void;
+
+/** All access goes through one lock: overlapping transactions on one expo-sqlite connection are not atomic. */
+export class Store {
+  private readonly lock = new Mutex();
+  private readonly listeners = new Set<ChangeListener>();
+
+  constructor(
+    private readonly sql: SqlHandle,
+    private readonly userId: string,
+  ) {}
+
+  read<Result>(query: (db: Reader) => Promise<Result>): Promise<Result> {
+    return this.lock.runExclusive(() => query(new Reader(this.sql, this.userId)));
+  }
+
+  /** Goes ahead of waiting reads, which would otherwise be stale as soon as they were answered. */
+  async write<Result>(change: (db: Writer) => Promise<Result>): Promise<Result> {
+    const writer = new Writer(this.sql, this.userId);
+    const result = await this.lock.runExclusive(() => this.inTransaction(() => change(writer)), 1);
+    if (writer.topicsChanged.size > 0) for (const listener of this.listeners) listener(writer.topicsChanged);
+    return result;
+  }
+
+  onChange(listener: ChangeListener): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  close(): Promise<void> {
+    return this.lock.runExclusive(() => this.sql.closeAsync());
+  }
+
+  private async inTransaction<Result>(work: () => Promise<Result>): Promise<Result> {
+    try {
+      await this.sql.execAsync("BEGIN IMMEDIATE");
+      const result = await work();
+      await this.sql.execAsync("COMMIT");
+      return result;
+    } catch (error) {
+      // After a full disk SQLite has rolled back already, and this fails. The first error is the one to report.
+      await this.sql.execAsync("ROLLBACK").catch(() => undefined);
+      throw error;
+    }
+  }
+}
