@@ -40,8 +40,13 @@
       }
       /* A field's frame shows its focus. */
       input,
+      [aria-modal] [tabindex="-1"],
       textarea {
         outline: none;
+      }
+      /* Focusing a field of a sheet that is still sliding in would scroll a frame that only hides its overflow. */
+      [data-testid="sheet-frame"] > div {
+        overflow: clip !important;
       }
       @media (prefers-reduced-motion: no-preference) {
         [role][tabindex="0"] {

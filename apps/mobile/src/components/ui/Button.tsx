@@ -19,7 +19,7 @@ interface ButtonProps extends Action {
   large?: boolean;
   busy?: boolean;
   disabled?: boolean;
-  /** For screen readers, where the label alone is ambiguous. */
+  /** For screen readers, where the label alone is ambiguous. It must contain the label. */
   spokenLabel?: string;
   style?: StyleProp<ViewStyle>;
   testID?: string;

@@ -24,9 +24,10 @@ export function Chip({
 }: ChipProps): ReactNode {
   const { colors, tones } = useTheme();
   const styles = useStyles();
-  const { ink, tint, onTint } = tones[tone];
-  const color = checked ? onTint : colors.muted;
-  const Icon = checked ? Check : icon;
+  const { ink, onInk } = tones[tone];
+  const color = checked ? onInk : colors.muted;
+  // A chip keeps its width when chosen, so that its neighbours stay under the thumb.
+  const Icon = icon && (checked ? Check : icon);
   return (
     <Touchable
       label={label}
@@ -34,7 +35,7 @@ export function Chip({
       aria-checked={role === "button" ? undefined : checked}
       disabled={disabled}
       onPress={onPress}
-      style={[styles.chip, checked && { backgroundColor: tint, borderColor: ink }, disabled && styles.disabled]}
+      style={[styles.chip, checked && { backgroundColor: ink, borderColor: ink }, disabled && styles.disabled]}
     >
       {Icon && <Icon size={16} strokeWidth={2.5} color={color} />}
       <Text variant="label" style={{ color }}>

@@ -31,6 +31,8 @@ export function confirm(question: Question): Promise<boolean> {
   return new Promise((resolve) => useQuestion.setState({ asked: { ...question, resolve } }));
 }
 
+export const useIsAsking = (): boolean => useQuestion(({ asked }) => asked !== undefined);
+
 /** Draws the question that `confirm` asked. */
 export function ConfirmDialog(): ReactNode {
   const { t } = useTranslation();

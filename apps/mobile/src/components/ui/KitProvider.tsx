@@ -15,7 +15,7 @@ export function KitProvider({ children }: { children: ReactNode }): ReactNode {
         <I18nextProvider i18n={i18n}>
           <ThemeContext value={useSystemTheme()}>
             <ErrorBoundary>{children}</ErrorBoundary>
-            <OverlayHost root />
+            <OverlayHost />
           </ThemeContext>
         </I18nextProvider>
       </SafeAreaProvider>

@@ -1,9 +1,9 @@
-import DateTimePicker from "@react-native-community/datetimepicker";
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 import Calendar from "lucide-react-native/icons/calendar";
 import Clock from "lucide-react-native/icons/clock";
-import { useCallback, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, Platform, StyleSheet } from "react-native";
 import { formatDay } from "@/i18n";
@@ -20,20 +20,30 @@ export function MomentField({ mode, value, onChange, min, max, ...field }: Momen
   const { t } = useTranslation();
   const { tones } = useTheme();
   const [draft, setDraft] = useState<Date | null>(null);
-  const close = useCallback(() => setDraft(null), []);
+  const close = (): void => setDraft(null);
 
-  const open = (): void => {
-    Keyboard.dismiss();
-    const today = format(Date.now(), PATTERNS.date);
-    const nearestDay = min && today < min ? min : max && today > max ? max : today;
-    if (mode === "date") setDraft(parseISO(value || nearestDay));
-    else setDraft(value ? parseISO(`${today}T${value}`) : new Date());
-  };
   const choose = (moment: Date): void => {
     close();
     onChange(format(moment, PATTERNS[mode]));
   };
   const range = { minimumDate: min ? parseISO(min) : undefined, maximumDate: max ? parseISO(max) : undefined };
+  const open = (): void => {
+    Keyboard.dismiss();
+    const today = format(Date.now(), PATTERNS.date);
+    const nearestDay = min && today < min ? min : max && today > max ? max : today;
+    const start = parseISO(
+      mode === "date" ? value || nearestDay : `${today}T${value || format(Date.now(), PATTERNS.time)}`,
+    );
+    if (Platform.OS === "ios") return setDraft(start);
+    // As a component, the dialog would jump back to its first value whenever the screen rendered.
+    DateTimePickerAndroid.open({
+      ...range,
+      mode,
+      is24Hour: true,
+      value: start,
+      onValueChange: (_, moment) => choose(moment),
+    });
+  };
 
   return (
     <>
@@ -43,34 +53,24 @@ export function MomentField({ mode, value, onChange, min, max, ...field }: Momen
         shown={value && mode === "date" ? formatDay(value) : value}
         onPress={open}
       />
-      {draft &&
-        (Platform.OS === "android" ? (
+      {draft && (
+        <Sheet
+          open
+          title={field.label}
+          onClose={close}
+          footer={<Button large label={t("common.done")} onPress={() => choose(draft)} />}
+        >
           <DateTimePicker
             {...range}
             mode={mode}
-            is24Hour
+            display={mode === "date" ? "inline" : "spinner"}
+            accentColor={tones.primary.ink}
             value={draft}
-            onValueChange={(_, moment) => choose(moment)}
-            onDismiss={close}
+            onValueChange={(_, moment) => setDraft(moment)}
+            style={styles.picker}
           />
-        ) : (
-          <Sheet
-            open
-            title={field.label}
-            onClose={close}
-            footer={<Button large label={t("common.done")} onPress={() => choose(draft)} />}
-          >
-            <DateTimePicker
-              {...range}
-              mode={mode}
-              display={mode === "date" ? "inline" : "spinner"}
-              accentColor={tones.primary.ink}
-              value={draft}
-              onValueChange={(_, moment) => setDraft(moment)}
-              style={styles.picker}
-            />
-          </Sheet>
-        ))}
+        </Sheet>
+      )}
     </>
   );
 }

@@ -1,23 +1,28 @@
-import { useEffect, useId, type ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { create } from "zustand";
-import { ConfirmDialog } from "./ConfirmDialog";
+import { ConfirmDialog, useIsAsking } from "./ConfirmDialog";
 import { Toast } from "./Toast";
 
-const useHosts = create<{ ids: string[] }>(() => ({ ids: [] }));
+const useSheets = create<{ ids: string[] }>(() => ({ ids: [] }));
+
+/** Whether a dialog or a later sheet lies over this sheet. */
+export function useIsCovered(sheetId: string): boolean {
+  const asking = useIsAsking();
+  return useSheets(({ ids }) => ids.slice(0, -1).includes(sheetId)) || asking;
+}
 
 /**
  * Where dialogs and toasts appear. The app has one and each open sheet another, and only the topmost draws:
  * iOS presents a modal only from the topmost one, and a toast under a sheet would not be seen.
  */
-export function OverlayHost({ root }: { root?: boolean }): ReactNode {
-  const id = useId();
-  const topmost = useHosts(({ ids }) => ids.at(-1) === (root ? undefined : id));
+export function OverlayHost({ sheetId }: { sheetId?: string }): ReactNode {
+  const topmost = useSheets(({ ids }) => ids.at(-1) === sheetId);
 
   useEffect(() => {
-    if (root) return;
-    useHosts.setState(({ ids }) => ({ ids: [...ids, id] }));
-    return () => useHosts.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
-  }, [id, root]);
+    if (!sheetId) return;
+    useSheets.setState(({ ids }) => ({ ids: [...ids, sheetId] }));
+    return () => useSheets.setState(({ ids }) => ({ ids: ids.filter((other) => other !== sheetId) }));
+  }, [sheetId]);
 
   if (!topmost) return null;
   return (

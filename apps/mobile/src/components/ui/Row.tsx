@@ -83,7 +83,7 @@ export function Row({
     <View testID={testID} style={[styles.row, !bare && card.surface, !bare && checked && styles.chosen]}>
       {onPress ? (
         <Touchable
-          label={[title, detail, value, pill?.label].filter(Boolean).join(", ")}
+          label={[typeof icon === "string" && icon, title, detail, value, pill?.label].filter(Boolean).join(", ")}
           role={choice}
           aria-checked={choice && checked}
           disabled={disabled}

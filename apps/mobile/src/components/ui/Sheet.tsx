@@ -1,15 +1,15 @@
 import BottomSheet, { BottomSheetView, type BottomSheetBackgroundProps } from "@gorhom/bottom-sheet";
 import X from "lucide-react-native/icons/x";
-import { useRef, useState, type ReactNode } from "react";
+import { useDeferredValue, useId, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, Modal, useWindowDimensions, View } from "react-native";
+import { KeyboardAvoidingView, Modal, Platform, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { Easing } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { layout, makeStyles, motion, radius, space, ThemeContext, useSystemTheme } from "@/theme";
 import { FormScroll } from "./FormScroll";
 import { IconButton } from "./IconButton";
-import { OverlayHost } from "./OverlayHost";
+import { OverlayHost, useIsCovered } from "./OverlayHost";
 import { Scrim } from "./Scrim";
 import { Text } from "./Text";
 
@@ -32,8 +32,16 @@ const SLIDE = { duration: motion.normal, easing: Easing.out(Easing.cubic) };
 
 /** A modal bottom sheet, as tall as its content. Children mount only while it is open, and any field works inside. */
 export function Sheet({ open, ...panel }: SheetProps): ReactNode {
+  return open && <SheetWindow {...panel} />;
+}
+
+function SheetWindow(panel: Omit<SheetProps, "open">): ReactNode {
   const theme = useSystemTheme();
-  if (!open) return null;
+  const id = useId();
+  // react-native-web takes the dialog role from a covered modal, but leaves its contents exposed.
+  const hidden = useIsCovered(id) && Platform.OS === "web";
+  // The scrim answers the tap at once; the panel, which costs far more to mount, follows it.
+  const ready = useDeferredValue(true, false);
   return (
     <Modal
       transparent
@@ -41,11 +49,16 @@ export function Sheet({ open, ...panel }: SheetProps): ReactNode {
       navigationBarTranslucent
       supportedOrientations={["portrait", "landscape"]}
       aria-label={panel.title}
+      aria-hidden={hidden}
       onRequestClose={panel.onClose}
     >
       <ThemeContext value={theme}>
-        <Panel {...panel} />
-        <OverlayHost />
+        {/* A browser's focus lands here, and not on a control that is still below the window's edge. */}
+        <GestureHandlerRootView tabIndex={-1} onAccessibilityEscape={panel.onClose}>
+          <Scrim onPress={panel.onClose} />
+          {ready && <Panel {...panel} />}
+        </GestureHandlerRootView>
+        <OverlayHost sheetId={id} />
       </ThemeContext>
     </Modal>
   );
@@ -72,52 +85,50 @@ function Panel({ title, onClose, toolbar, footer, scroll = true, children }: Omi
   };
 
   return (
-    <GestureHandlerRootView style={styles.fill} onAccessibilityEscape={onClose}>
-      <Scrim onPress={onClose} />
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      pointerEvents="box-none"
+      style={styles.fill}
+    >
+      <View
         pointerEvents="box-none"
-        style={styles.fill}
+        style={styles.column}
+        testID="sheet-frame"
+        onLayout={(event) => setRoom(event.nativeEvent.layout.height)}
       >
-        <View
-          pointerEvents="box-none"
-          style={styles.column}
-          onLayout={(event) => setRoom(event.nativeEvent.layout.height)}
+        <BottomSheet
+          ref={sheet}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          animationConfigs={SLIDE}
+          enablePanDownToClose
+          enableContentPanningGesture={false}
+          backgroundComponent={Background}
+          handleComponent={Handle}
+          onClose={draggedAway}
         >
-          <BottomSheet
-            ref={sheet}
-            accessible={false}
-            accessibilityRole={null}
-            accessibilityLabel={null}
-            animationConfigs={SLIDE}
-            enablePanDownToClose
-            enableContentPanningGesture={false}
-            backgroundComponent={Background}
-            handleComponent={Handle}
-            onClose={draggedAway}
-          >
-            <BottomSheetView>
-              <View style={[{ paddingBottom: insets.bottom }, scroll ? { maxHeight: tallest } : { height: tallest }]}>
-                <View style={styles.header}>
-                  <Text variant="title" role="heading" aria-level={2} numberOfLines={2} style={styles.fill}>
-                    {title}
-                  </Text>
-                  <IconButton icon={X} label={t("common.close")} onPress={onClose} />
-                </View>
-                {!!toolbar && <View style={styles.bar}>{toolbar}</View>}
-                {scroll ? (
-                  <FormScroll contentContainerStyle={styles.content}>{children}</FormScroll>
-                ) : (
-                  <View style={styles.fill}>{children}</View>
-                )}
-                {!!footer && <View style={[styles.bar, styles.footer]}>{footer}</View>}
+          <BottomSheetView>
+            <View style={[{ paddingBottom: insets.bottom }, scroll ? { maxHeight: tallest } : { height: tallest }]}>
+              <View style={styles.header}>
+                <Text variant="title" role="heading" aria-level={2} numberOfLines={2} style={styles.fill}>
+                  {title}
+                </Text>
+                <IconButton icon={X} label={t("common.close")} onPress={onClose} />
               </View>
-            </BottomSheetView>
-          </BottomSheet>
-        </View>
-      </KeyboardAvoidingView>
-    </GestureHandlerRootView>
+              {!!toolbar && <View style={styles.bar}>{toolbar}</View>}
+              {scroll ? (
+                <FormScroll contentContainerStyle={styles.content}>{children}</FormScroll>
+              ) : (
+                <View style={styles.fill}>{children}</View>
+              )}
+              {!!footer && <View style={[styles.bar, styles.footer]}>{footer}</View>}
+            </View>
+          </BottomSheetView>
+        </BottomSheet>
+      </View>
+    </KeyboardAvoidingView>
   );
 }
 
