@@ -37,10 +37,12 @@ export class Queue {
     await this.commit(async () => deleteOf(entity, recordId));
   }
 
-  /** For a command that reads or writes more in the same transaction. */
-  async commit(prepare: (db: Writer) => Promise<Change>): Promise<void> {
+  /** For a command that reads or writes more in the same transaction. It gives null if there is nothing to queue. */
+  async commit(prepare: (db: Writer) => Promise<Change | null>): Promise<void> {
     await this.store.write(async (db) => {
-      const op: NewOp = { ...(await prepare(db)), id: this.newId(), createdAt: this.clock.now().toISOString() };
+      const change = await prepare(db);
+      if (!change) return;
+      const op: NewOp = { ...change, id: this.newId(), createdAt: this.clock.now().toISOString() };
       await db.run(
         ["queue"],
         "INSERT INTO ops (id, entity, record_id, op, created_at, payload) VALUES (?, ?, ?, ?, ?, ?)",

@@ -5,12 +5,13 @@ import type { PendingOp } from "./ops";
 export async function isDiscardable(db: Reader, op: PendingOp): Promise<boolean> {
   if (op.op === "delete") return true;
   if (op.entity === "visit") return op.payload.status === "in_progress";
-  if (op.entity !== "physician") return true;
-  const isNew = await db.rows(
-    ["physicians"],
-    "SELECT 1 FROM covered WHERE collection = 'physicians' AND id = ? AND doc IS NULL",
+  if (op.entity !== "physician" || !op.payload.name) return true;
+  const visits = await db.rows(
+    ["queue"],
+    `SELECT 1 FROM ops WHERE state = 'waiting' AND entity = 'visit' AND payload ->> 'physicianId' = ?
+     UNION ALL SELECT 1 FROM draft WHERE doc ->> 'physicianId' = ?`,
+    op.recordId,
     op.recordId,
   );
-  if (isNew.length === 0 || !op.payload.name) return true;
-  return (await db.list("visits", "WHERE physician_id = ? LIMIT 1", op.recordId)).length === 0;
+  return visits.length === 0;
 }

@@ -33,7 +33,7 @@ async function swapInStagedPages(db: Writer): Promise<void> {
 
 /** The server's history is not the one that we know: give back every kept op, and pull again from the start. */
 async function beginEpoch(db: Writer, before: Checkpoint, page: SyncPage): Promise<Checkpoint> {
-  await db.run(["queue"], "UPDATE ops SET state = 'waiting', attempts = 0, settled_at = NULL");
+  await db.run(["queue"], "UPDATE ops SET state = 'waiting', settled_at = NULL WHERE state <> 'waiting'");
   await db.run([], "DELETE FROM staged_pages");
   return { ...before, cursor: undefined, epoch: page.epoch, staging: true, received: 0, remaining: 0 };
 }

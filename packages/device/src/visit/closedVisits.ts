@@ -21,6 +21,10 @@ export function recordMissed(
   missReason: string,
 ): Promise<void> {
   return tools.queue.commit(async (db) => {
+    if (await db.get("visits", visitId)) return null;
+    if (!(await db.get("physicians", physicianId))) {
+      throw new Refusal("not_found", "This physician is no longer on this device. Sync and try again");
+    }
     const now = tools.clock.now();
     const localDate = dayOf(now);
     const routeId = await routeIdFor(db, physicianId, localDate);
