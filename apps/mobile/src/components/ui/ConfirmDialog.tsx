@@ -1,10 +1,11 @@
 import { BlurView } from "expo-blur";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, Modal, ScrollView, StyleSheet, View } from "react-native";
+import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
 import { create } from "zustand";
 import { makeStyles, radius, space } from "@/theme";
 import { Button } from "./Button";
+import { ModalWindow } from "./ModalWindow";
 import { Scrim } from "./Scrim";
 import { Stack } from "./Stack";
 import { Text } from "./Text";
@@ -41,14 +42,7 @@ export function ConfirmDialog(): ReactNode {
   if (!asked) return null;
   const cancel = (): void => answer(false);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={["portrait", "landscape"]}
-      aria-label={asked.title}
-      onRequestClose={cancel}
-    >
+    <ModalWindow aria-label={asked.title} onRequestClose={cancel}>
       <View style={styles.centre} onAccessibilityEscape={cancel}>
         <BlurView intensity={12} tint="dark" style={StyleSheet.absoluteFill} />
         <Scrim onPress={cancel} />
@@ -76,7 +70,7 @@ export function ConfirmDialog(): ReactNode {
           </View>
         </ScrollView>
       </View>
-    </Modal>
+    </ModalWindow>
   );
 }
 

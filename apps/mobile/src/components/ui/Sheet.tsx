@@ -2,13 +2,14 @@ import BottomSheet, { BottomSheetView, type BottomSheetBackgroundProps } from "@
 import X from "lucide-react-native/icons/x";
 import { useDeferredValue, useId, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, Modal, Platform, useWindowDimensions, View } from "react-native";
+import { KeyboardAvoidingView, Platform, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { Easing } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { layout, makeStyles, motion, radius, space, ThemeContext, useSystemTheme } from "@/theme";
 import { FormScroll } from "./FormScroll";
 import { IconButton } from "./IconButton";
+import { ModalWindow } from "./ModalWindow";
 import { OverlayHost, useIsCovered } from "./OverlayHost";
 import { Scrim } from "./Scrim";
 import { Text } from "./Text";
@@ -43,15 +44,7 @@ function SheetWindow(panel: Omit<SheetProps, "open">): ReactNode {
   // The scrim answers the tap at once; the panel, which costs far more to mount, follows it.
   const ready = useDeferredValue(true, false);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={["portrait", "landscape"]}
-      aria-label={panel.title}
-      aria-hidden={hidden}
-      onRequestClose={panel.onClose}
-    >
+    <ModalWindow aria-label={panel.title} aria-hidden={hidden} onRequestClose={panel.onClose}>
       <ThemeContext value={theme}>
         {/* A browser's focus lands here, and not on a control that is still below the window's edge. */}
         <GestureHandlerRootView tabIndex={-1} onAccessibilityEscape={panel.onClose}>
@@ -60,7 +53,7 @@ function SheetWindow(panel: Omit<SheetProps, "open">): ReactNode {
         </GestureHandlerRootView>
         <OverlayHost sheetId={id} />
       </ThemeContext>
-    </Modal>
+    </ModalWindow>
   );
 }
 
