@@ -1,8 +1,8 @@
 import { useFonts } from "expo-font";
 import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
-import { KitProvider, Screen } from "@/components/ui";
-import { i18n } from "@/i18n";
+import { KitProvider } from "@/components/ui";
+import { Root } from "@/navigation/Root";
 import { fontFiles } from "@/theme";
 
 export function App(): ReactNode {
@@ -12,7 +12,7 @@ export function App(): ReactNode {
   return (
     <KitProvider>
       <StatusBar style="auto" />
-      <Screen title={i18n.t("common.appName")} />
+      <Root />
     </KitProvider>
   );
 }

@@ -19,13 +19,42 @@ export async function unsentRecords(db: Reader): Promise<Record<string, { error:
   return Object.fromEntries(rows.map(({ id, error }) => [id, { error }]));
 }
 
-export type FailedOp = PendingOp & { discardable: boolean };
+export type FailedOp = PendingOp & { discardable: boolean; subject: string | undefined };
+
+/** What a person would call the record that an op is about. */
+async function subjectOf(db: Reader, op: PendingOp): Promise<string | undefined> {
+  if (op.op === "delete") return undefined;
+  const nameOf = async (collection: "physicians" | "users", id = ""): Promise<string | undefined> =>
+    (await db.get(collection, id))?.name;
+  switch (op.entity) {
+    case "visit":
+    case "visitCorrection":
+      return nameOf("physicians", (await db.get("visits", op.recordId))?.physicianId);
+    case "physician":
+    case "physicianReview":
+      return nameOf("physicians", op.recordId);
+    case "route":
+    case "objective":
+      return nameOf("users", op.payload.repId);
+    case "logEntry":
+    case "message":
+      return op.payload.text.slice(0, 80);
+    case "product":
+      return op.payload.name;
+    case "promotion":
+      return op.payload.title;
+    case "stockMovement":
+      return op.payload.type === "allocation" ? op.payload.lot : (await db.get("lots", op.payload.stockLotId))?.lot;
+    default:
+      return undefined;
+  }
+}
 
 /** Ops that have been refused five times. */
 export async function failedOps(db: Reader): Promise<FailedOp[]> {
   const failed: FailedOp[] = [];
   for (const op of await selectOps(db, `state = 'waiting' AND attempts >= ${MAX_ATTEMPTS}`)) {
-    failed.push({ ...op, discardable: await isDiscardable(db, op) });
+    failed.push({ ...op, discardable: await isDiscardable(db, op), subject: await subjectOf(db, op) });
   }
   return failed;
 }

@@ -1,4 +1,7 @@
+export { account } from "./account";
 export { common } from "./common";
 export { files } from "./files";
 export { format } from "./format";
 export { kit } from "./kit";
+export { sections } from "./sections";
+export { sync } from "./sync";

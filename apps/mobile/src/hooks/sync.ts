@@ -1,0 +1,28 @@
+import { pendingCount, type SyncStatus } from "@fieldvisit/device";
+import { addNetworkStateListener } from "expo-network";
+import { useEffect } from "react";
+import { AppState } from "react-native";
+import { useStore } from "zustand";
+import { useDevice, useDeviceQuery } from "./device";
+
+export function useSyncStatus<Part>(select: (status: SyncStatus) => Part): Part {
+  return useStore(useDevice().sync.status, select);
+}
+
+export const useIsOnline = (): boolean => useSyncStatus((status) => status.online);
+export const usePendingCount = (): number => useDeviceQuery(pendingCount).data ?? 0;
+
+/** Starts the sync loop, and wakes it on a new connection or a return to the foreground. */
+export function useAutomaticSync(): void {
+  const { sync } = useDevice();
+  useEffect(() => {
+    sync.start();
+    const subscriptions = [
+      addNetworkStateListener(({ isConnected }) => sync.setConnected(isConnected !== false)),
+      AppState.addEventListener("change", (state) => state === "active" && sync.wake()),
+    ];
+    return () => {
+      for (const subscription of subscriptions) subscription.remove();
+    };
+  }, [sync]);
+}

@@ -1,0 +1,2 @@
+export const defaultServerUrl: string = location.origin;
+export const canChooseServer: boolean = false;

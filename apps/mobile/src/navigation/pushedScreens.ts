@@ -1,0 +1,28 @@
+import type { Role } from "@fieldvisit/shared";
+import type { NativeStackNavigationOptions } from "@react-navigation/native-stack";
+import type { ComponentType } from "react";
+import { ChangePasswordScreen } from "@/screens/common/ChangePasswordScreen";
+import type { PushedParams, ScreenProps } from "./routes";
+
+interface PushedScreen<Name extends keyof PushedParams> {
+  /** A function, so that a screen's code first runs when it is opened. */
+  screen: () => ComponentType<ScreenProps<Name>>;
+  /** Every role, unless given. */
+  roles?: Role[];
+  options?: NativeStackNavigationOptions;
+}
+
+export const PUSHED_SCREENS: { [Name in keyof PushedParams]: PushedScreen<Name> } = {
+  // Account
+  ChangePassword: { screen: () => ChangePasswordScreen },
+
+  // The visit
+
+  // Physicians, route map and log
+
+  // Messages and location
+
+  // Supervisor
+
+  // Administrator
+};

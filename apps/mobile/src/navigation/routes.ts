@@ -1,0 +1,46 @@
+import { useNavigation } from "@react-navigation/native";
+import type { NativeStackNavigationProp, NativeStackScreenProps } from "@react-navigation/native-stack";
+
+/** A place of its own in a role's menu: a tab, or a row under More. */
+export type SectionName =
+  | "Today"
+  | "Physicians"
+  | "Inventory"
+  | "Messages"
+  | "Promotions"
+  | "Log"
+  | "Team"
+  | "Dashboard"
+  | "Routes"
+  | "Approvals"
+  | "Visits"
+  | "TeamLog"
+  | "Catalog"
+  | "Stock"
+  | "Users"
+  | "Integration"
+  | "Objectives"
+  | "Settings";
+
+/** Screens pushed over the tabs. Params are strings, since in a browser they live in the address. */
+export type PushedParams = {
+  // Account
+  ChangePassword: undefined;
+
+  // The visit
+
+  // Physicians, route map and log
+
+  // Messages and location
+
+  // Supervisor
+
+  // Administrator
+};
+
+export type RootParams = PushedParams & Record<SectionName, undefined> & { Home: { screen: SectionName } | undefined };
+
+export type ScreenProps<Name extends keyof RootParams> = NativeStackScreenProps<RootParams, Name>;
+export type AppNavigation = NativeStackNavigationProp<RootParams>;
+
+export const useAppNavigation = (): AppNavigation => useNavigation<AppNavigation>();

@@ -1,0 +1,40 @@
+import type { Query } from "@fieldvisit/device";
+import type { Role } from "@fieldvisit/shared";
+import type { LucideIcon } from "lucide-react-native";
+import Settings from "lucide-react-native/icons/settings";
+import type { ComponentType } from "react";
+import { SettingsScreen } from "@/screens/common/SettingsScreen";
+import type { SectionName } from "./routes";
+
+interface Section {
+  icon: LucideIcon;
+  screen: () => ComponentType;
+  /** How many things wait there. */
+  count?: Query<[], number>;
+}
+
+export const SECTIONS: Partial<Record<SectionName, Section>> = {
+  // The visit
+
+  // Physicians, inventory, promotions and log
+
+  // Messages
+
+  // Supervisor
+
+  // Administrator
+
+  // Everyone
+  Settings: { icon: Settings, screen: () => SettingsScreen },
+};
+
+const TEAM: SectionName[] = ["Approvals", "Visits", "TeamLog"];
+
+export const MENUS: Record<Role, { tabs: SectionName[]; more: SectionName[] }> = {
+  rep: { tabs: ["Today", "Physicians", "Inventory", "Messages"], more: ["Promotions", "Log", "Settings"] },
+  supervisor: { tabs: ["Team", "Dashboard", "Routes", "Messages"], more: [...TEAM, "Physicians", "Settings"] },
+  admin: {
+    tabs: ["Catalog", "Stock", "Users", "Integration"],
+    more: ["Objectives", "Physicians", "Messages", "Team", "Dashboard", "Routes", ...TEAM, "Settings"],
+  },
+};

@@ -1,0 +1,41 @@
+import { expect, type Page } from "@playwright/test";
+import type { Person } from "./company";
+
+export const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name, exact: true });
+
+/** Screens under the top one stay in the page, hidden, so text is looked for among what shows. */
+export const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
+
+export const badge = (page: Page) => page.getByTestId("connection-badge").filter({ visible: true });
+
+export async function submitSignIn(page: Page, email: string, password: string) {
+  await page.getByLabel("Company e-mail").fill(email);
+  await page.getByLabel("Password", { exact: true }).fill(password);
+  await button(page, "Sign in").click();
+}
+
+export async function signIn(page: Page, person: Person) {
+  await page.goto(person.url);
+  await submitSignIn(page, person.user.email, person.password);
+  await expect(page.getByRole("tablist").first()).toBeVisible();
+}
+
+/** Opens a section from the tabs, or from More. */
+export async function openSection(page: Page, name: string) {
+  const startsWithName = new RegExp(`^${name}(,|$)`);
+  await expect(page.getByRole("tab").first()).toBeVisible();
+  const tab = page.getByRole("tab", { name: startsWithName });
+  if ((await tab.count()) > 0) return tab.click();
+  await page.getByRole("tab", { name: /^More/ }).click();
+  await button(page, startsWithName).click();
+}
+
+export const setAirplaneMode = (page: Page, on: boolean) => page.context().setOffline(on);
+
+/** Cuts the API but not the app's own files, so that the page can be reloaded offline. Returns a function that mends it. */
+export async function cutApi(page: Page) {
+  const isApi = (url: URL) =>
+    /^\/(sync|ops|auth|config|materials|reports|team|visits|movements|erp|users)\b/.test(url.pathname);
+  await page.context().route(isApi, (route) => route.abort());
+  return () => page.context().unroute(isApi);
+}
