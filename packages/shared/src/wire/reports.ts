@@ -1,10 +1,13 @@
 import * as z from "zod";
 import * as field from "../schemas/fields";
-import { visitRecord } from "../schemas/records";
+import { movementRecord, visitRecord } from "../schemas/records";
 
 export const dashboardQuery = z
   .object({ from: field.day, to: field.day, repId: field.id.optional(), today: field.day.optional() })
   .refine((query) => query.to >= query.from, { path: ["to"], error: "The end must be on or after the start" });
+
+/** The longest period for which the dashboard gives each day's schedule. */
+export const MAX_SCHEDULE_DAYS = 62;
 
 const repFigures = z.object({
   repId: z.guid(),
@@ -27,6 +30,10 @@ const repFigures = z.object({
       achieved: z.int(),
     }),
   ),
+  /** The days with a completed visit. Empty for a period longer than `MAX_SCHEDULE_DAYS`. */
+  schedule: z.array(
+    z.object({ date: z.iso.date(), firstStart: z.iso.datetime(), lastEnd: z.iso.datetime(), visits: z.int() }),
+  ),
 });
 
 export const dashboardReply = z.object({
@@ -43,6 +50,14 @@ export const visitListQuery = z.object({
   after: z.string().max(200).optional(),
 });
 export const visitListReply = z.object({ visits: z.array(visitRecord), next: z.string().nullable() });
+export const visitReply = z.object({ visit: visitRecord });
+
+export const movementListQuery = visitListQuery
+  .pick({ repId: true, after: true })
+  .extend({ stockLotId: field.id.optional() });
+export const movementListReply = z.object({ movements: z.array(movementRecord), next: z.string().nullable() });
+
+export const configReply = z.object({ mapTileUrl: z.string().nullable() });
 
 export const positionsReply = z.object({
   positions: z.array(
@@ -55,4 +70,6 @@ export type Dashboard = z.infer<typeof dashboardReply>;
 export type RepFigures = z.infer<typeof repFigures>;
 export type VisitListQuery = z.infer<typeof visitListQuery>;
 export type VisitList = z.infer<typeof visitListReply>;
+export type MovementListQuery = z.infer<typeof movementListQuery>;
+export type MovementList = z.infer<typeof movementListReply>;
 export type TeamPosition = z.infer<typeof positionsReply>["positions"][number];

@@ -1,0 +1,28 @@
+import { promisify } from "node:util";
+import { gunzip } from "node:zlib";
+import type { HonoRequest, MiddlewareHandler } from "hono";
+import { bodyLimit } from "hono/body-limit";
+import { ApiError, tooLarge } from "../lib/errors";
+
+export const limitBody = (maxBytes: number): MiddlewareHandler =>
+  bodyLimit({
+    maxSize: maxBytes,
+    onError: () => {
+      throw tooLarge(maxBytes);
+    },
+  });
+
+export const limitForm = limitBody(2 ** 20);
+
+/** A JSON body that may be gzipped. Inflating stops at the limit. */
+export async function readJson(request: HonoRequest, maxBytes: number): Promise<unknown> {
+  const sent = await request.arrayBuffer();
+  const gzipped = request.header("content-encoding")?.toLowerCase() === "gzip";
+  try {
+    const bytes = gzipped ? await promisify(gunzip)(sent, { maxOutputLength: maxBytes }) : sent;
+    return JSON.parse(new TextDecoder().decode(bytes));
+  } catch (error) {
+    if (error instanceof RangeError) throw tooLarge(maxBytes);
+    throw new ApiError(400, "invalid_input", `The body is not ${gzipped ? "gzipped " : ""}JSON`);
+  }
+}

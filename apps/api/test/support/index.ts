@@ -1,0 +1,4 @@
+export { deleteOp, type Held, jsonInit, okJson, type OpDraft, TestUser, upsertOp } from "./client";
+export { openTestDatabase } from "./database";
+export { createStandIn, type Network, PASSWORD, type StandIn } from "./standIn";
+export { type Company, createCompany, line, NOW, OFFICE, TODAY } from "./company";
