@@ -12,3 +12,6 @@ export function matchesSearch(text: string, query: string): boolean {
   const folded = fold(text);
   return searchWords(query).every((word) => folded.includes(word));
 }
+
+/** A person's name without a leading "Dr", "Dra." or "Prof.". */
+export const withoutTitle = (name: string): string => name.replace(/^((dra?|prof|doctora?)(\.\s*|\s+))+/i, "");

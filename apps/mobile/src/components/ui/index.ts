@@ -18,6 +18,7 @@ export { CountBadge, Pill, type PillProps } from "./Pill";
 export { ProgressBar, ProgressRing } from "./Progress";
 export { QuantityStepper } from "./QuantityStepper";
 export { QueryView } from "./QueryView";
+export { ReorderList } from "./ReorderList";
 export { Row } from "./Row";
 export { Screen } from "./Screen";
 export { Section } from "./Section";
