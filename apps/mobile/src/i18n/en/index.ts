@@ -1,6 +1,7 @@
 export { account } from "./account";
 export { common } from "./common";
 export { files } from "./files";
+export { fix } from "./fix";
 export { format } from "./format";
 export { kit } from "./kit";
 export { physicians } from "./physicians";
