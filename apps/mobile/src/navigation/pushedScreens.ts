@@ -2,6 +2,8 @@ import type { Role } from "@fieldvisit/shared";
 import type { NativeStackNavigationOptions } from "@react-navigation/native-stack";
 import type { ComponentType } from "react";
 import { ChangePasswordScreen } from "@/screens/common/ChangePasswordScreen";
+import { PromotionScreen } from "@/screens/common/PromotionScreen";
+import { VisitDetailScreen } from "@/screens/common/VisitDetailScreen";
 import type { PushedParams, ScreenProps } from "./routes";
 
 interface PushedScreen<Name extends keyof PushedParams> {
@@ -17,6 +19,10 @@ export const PUSHED_SCREENS: { [Name in keyof PushedParams]: PushedScreen<Name> 
   ChangePassword: { screen: () => ChangePasswordScreen },
 
   // The visit
+
+  // Promotions, closed visits and refused records
+  Promotion: { screen: () => PromotionScreen },
+  VisitDetail: { screen: () => VisitDetailScreen },
 
   // Physicians, route map and log
 

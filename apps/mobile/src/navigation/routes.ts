@@ -29,6 +29,11 @@ export type PushedParams = {
 
   // The visit
 
+  // Promotions, closed visits and refused records
+  /** Pushed from the Visit screen, it marks itself as presented. From anywhere else it marks nothing. */
+  Promotion: { promotionId: string };
+  VisitDetail: { visitId: string };
+
   // Physicians, route map and log
 
   // Messages and location

@@ -20,3 +20,12 @@ export async function repLots(db: Reader, repId: string): Promise<RepLot[]> {
     qtyOnHand: Math.max(0, lot.qtyOnHand - unitsIn(inOpenVisit.filter((line) => line.stockLotId === lot.id))),
   }));
 }
+
+export type NamedLot = StockLot & { product: Product | undefined };
+
+/** Lots with their products, by lot id. */
+export async function namedLots(db: Reader, lotIds: string[]): Promise<Record<string, NamedLot>> {
+  const lots = [...(await db.byId("lots", lotIds)).values()];
+  const products = await db.byId("products", [...new Set(lots.map((lot) => lot.productId))]);
+  return Object.fromEntries(lots.map((lot) => [lot.id, { ...lot, product: products.get(lot.productId) }]));
+}

@@ -1,10 +1,10 @@
 import type { LucideIcon } from "lucide-react-native";
-import Check from "lucide-react-native/icons/check";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { makeStyles, radius, space, useTextLength, useTheme, type Tone } from "@/theme";
 import { useCardStyles } from "./Card";
+import { ChoiceMark } from "./ChoiceMark";
 import { IconTile } from "./IconTile";
 import { Pill, type PillProps } from "./Pill";
 import { Text } from "./Text";
@@ -49,7 +49,7 @@ export function Row({
   bare,
   testID,
 }: RowProps): ReactNode {
-  const { colors, tones } = useTheme();
+  const { colors } = useTheme();
   const card = useCardStyles();
   const styles = useStyles();
   const flexBasis = useTextLength(104);
@@ -71,11 +71,7 @@ export function Row({
         {!!value && <Text variant="label">{value}</Text>}
         {pill && <Pill {...pill} />}
       </View>
-      {choice && !disabled && (
-        <View style={[styles.mark, choice === "radio" && styles.radio, checked && styles.marked]}>
-          {checked && <Check size={15} strokeWidth={3} color={tones.primary.onInk} />}
-        </View>
-      )}
+      {choice && !disabled && <ChoiceMark choice={choice} checked={checked} />}
       {onPress && !choice && !pill && !action && <ChevronRight size={18} color={colors.outline} />}
     </>
   );
@@ -100,7 +96,7 @@ export function Row({
   );
 }
 
-const useStyles = makeStyles(({ colors, tones }) => ({
+const useStyles = makeStyles(({ tones }) => ({
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "flex-end" },
   chosen: { borderColor: tones.primary.ink },
   main: {
@@ -125,15 +121,4 @@ const useStyles = makeStyles(({ colors, tones }) => ({
   action: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.xs, maxWidth: "100%" },
   bareAction: { paddingLeft: space.sm },
   insetAction: { paddingRight: space.md, paddingVertical: space.sm },
-  mark: {
-    width: 24,
-    height: 24,
-    borderRadius: 8,
-    borderWidth: 1.5,
-    borderColor: colors.outline,
-    alignItems: "center",
-    justifyContent: "center",
-  },
-  radio: { borderRadius: radius.pill },
-  marked: { backgroundColor: tones.primary.ink, borderColor: tones.primary.ink },
 }));

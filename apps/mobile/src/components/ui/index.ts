@@ -1,6 +1,7 @@
 export { Button, type Action } from "./Button";
 export { Card } from "./Card";
 export { Chip, Chips, MultiChips } from "./Chips";
+export { ChoiceMark } from "./ChoiceMark";
 export { confirm } from "./ConfirmDialog";
 export { DateField, TimeField } from "./DateField";
 export { Field, PickerField } from "./Field";

@@ -4,6 +4,8 @@ export { files } from "./files";
 export { fix } from "./fix";
 export { format } from "./format";
 export { kit } from "./kit";
+export { lots } from "./lots";
 export { physicians } from "./physicians";
 export { sections } from "./sections";
 export { sync } from "./sync";
+export { visitRecord } from "./visitRecord";
