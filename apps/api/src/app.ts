@@ -4,6 +4,7 @@ import { createRouter } from "./lib/openapi";
 import type { AppEnv, Services } from "./lib/services";
 import { answerErrors } from "./middleware/errors";
 import { authRoutes } from "./routes/auth";
+import { materialRoutes } from "./routes/materials";
 import { opsRoutes } from "./routes/ops";
 import { reportRoutes } from "./routes/reports";
 import { syncRoutes } from "./routes/sync";
@@ -33,6 +34,7 @@ export function createApp(
   app.route("/", syncRoutes);
   app.route("/", opsRoutes);
   app.route("/", reportRoutes);
+  app.route("/", materialRoutes);
 
   app.openAPIRegistry.registerComponent("securitySchemes", "bearer", { type: "http", scheme: "bearer" });
   app.doc31("/openapi.json", { openapi: "3.1.0", info: { title: "fieldvisit", version: "1" } });

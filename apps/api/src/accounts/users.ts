@@ -54,10 +54,14 @@ async function save(store: Store, draft: Account, before?: Account): Promise<Use
 }
 
 /** Takes input that `newUserRequest` has parsed. */
-export async function createUser(services: Services, { password, ...given }: NewUser): Promise<User> {
+export async function createUser(
+  services: Services,
+  { password, ...given }: NewUser,
+  id: string = randomUUID(),
+): Promise<User> {
   const account = {
     ...given,
-    id: randomUUID(),
+    id,
     supervisorId: given.supervisorId ?? null,
     active: true,
     passwordHash: await hashPassword(services, password),

@@ -19,6 +19,8 @@ export interface Services {
   now: () => Date;
   /** Called after each commit that changed something. It must not throw. */
   onCommit?: (notice: CommitNotice) => void;
+  /** How many reverse proxies append to `X-Forwarded-For` on the way here. */
+  trustedProxies?: number;
   /** Replaces argon2's cost. For tests only. */
   hashCost?: { memoryCost: number; timeCost: number };
 }

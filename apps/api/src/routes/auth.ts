@@ -9,14 +9,21 @@ import { refreshSession, signIn, signOut } from "../accounts/sessions";
 import { changeUser } from "../accounts/users";
 import { ApiError } from "../lib/errors";
 import { bearer, createRouter, errorResponses, json, jsonBody } from "../lib/openapi";
+import type { AppEnv } from "../lib/services";
 import { signedIn } from "../middleware/auth";
 import { limitForm } from "../middleware/limits";
 
 const sessionResponses = { 200: json(sessionReply, "The tokens and their user"), ...errorResponses };
 const emptyResponses = { 204: { description: "Done" }, ...errorResponses };
 
-const addressOf = (context: Context): string =>
-  (context.env as Partial<HttpBindings> | undefined)?.incoming?.socket.remoteAddress ?? "";
+/** The client as the outermost trusted proxy saw it. Whatever stands before that in the header, the client wrote. */
+function addressOf(context: Context<AppEnv>): string {
+  const peer = (context.env as Partial<HttpBindings> | undefined)?.incoming?.socket.remoteAddress ?? "";
+  const hops = [...(context.req.header("x-forwarded-for")?.split(",") ?? []), peer];
+  const address = hops.at(-1 - (context.var.services.trustedProxies ?? 0)) ?? peer;
+  // Some proxies add the client's port, which changes with every connection.
+  return address.trim().replace(/(?<=^[\d.]+|\]):\d+$/, "");
+}
 
 export const authRoutes = createRouter();
 

@@ -1,0 +1,4 @@
+import { build } from "esbuild";
+import { bundling } from "./bundling.js";
+
+await build({ ...bundling, outdir: "dist" });

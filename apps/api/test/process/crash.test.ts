@@ -1,0 +1,6 @@
+import { test } from "vitest";
+import { emptyPlace } from "./command";
+import { loseNothingToKills } from "./scenarios";
+
+test("20 rounds of kill -9 under write load lose no acknowledged visit on the embedded database", () =>
+  loseNothingToKills(emptyPlace()));
