@@ -14,6 +14,8 @@ pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 export function isUnavailable(error: unknown): boolean {
   if (!(error instanceof Error)) return false;
   const code = "code" in error ? String(error.code) : "";
+  // A fatal error is one that ends the connection, or refuses it.
+  if (error instanceof pg.DatabaseError && error.severity === "FATAL") return true;
   return UNAVAILABLE_CODE.test(code) || UNAVAILABLE_MESSAGE.test(error.message) || isUnavailable(error.cause);
 }
 
