@@ -5,6 +5,7 @@ import type { AppEnv, Services } from "./lib/services";
 import { answerErrors } from "./middleware/errors";
 import { authRoutes } from "./routes/auth";
 import { materialRoutes } from "./routes/materials";
+import { erpRoutes } from "./routes/erp";
 import { opsRoutes } from "./routes/ops";
 import { reportRoutes } from "./routes/reports";
 import { syncRoutes } from "./routes/sync";
@@ -35,6 +36,7 @@ export function createApp(
   app.route("/", opsRoutes);
   app.route("/", reportRoutes);
   app.route("/", materialRoutes);
+  app.route("/", erpRoutes);
 
   app.openAPIRegistry.registerComponent("securitySchemes", "bearer", { type: "http", scheme: "bearer" });
   app.doc31("/openapi.json", { openapi: "3.1.0", info: { title: "fieldvisit", version: "1" } });

@@ -17,7 +17,7 @@ function givenFields(payload: Payload<"physician">): PhysicianEdit {
 }
 
 export function newPhysician(id: string, author: Pick<User, "id" | "role">, payload: Payload<"physician">): Physician {
-  if (!payload.name || !payload.specialty) {
+  if (payload.name === undefined || payload.specialty === undefined) {
     throw new Refusal(
       "unknown_physician",
       "This physician is not on record, and a new one needs a name and a specialty",

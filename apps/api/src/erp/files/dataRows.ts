@@ -1,0 +1,55 @@
+import { fold } from "@fieldvisit/shared";
+import type { Findings } from "../findings";
+import { best, type Header } from "./header";
+import { isFilled, type Sheet, type SheetRow, textOf } from "./sheet";
+
+const TOTAL =
+  /^\W*((grand|gran|overall|sub)[ -]?)?(total(s|es|e)?|sum(a|me)?|soma|gesamt(ergebnis|summe)?|result)( ?(general|geral))?[\s:*]*(\(?\d.*)?$/;
+const FOOTER = /^\W*(end of |page \d|(report )?(generated|printed|exported)\b|\d+ (rows?|records?|items?)\b)/;
+const RULE = /^[-=_*`~+ ]{3,}$/;
+const FIGURE = /^(\p{Lu}{1,3}\W)?\P{L}*(\W\p{Lu}{3})?$/u;
+
+/** Reports repeat their header on each page, and close with rules, totals and a line about themselves. */
+function isFurniture({ cells }: SheetRow, header: Header): boolean {
+  const start = cells.findIndex(isFilled);
+  const first = textOf(cells[start]);
+  const others = (): string[] =>
+    cells
+      .slice(start + 1)
+      .map(textOf)
+      .filter(Boolean);
+  if (first === header.labels[start]) return header.labels.every((label, at) => label === textOf(cells[at]));
+  if (RULE.test(first)) return others().every((text) => RULE.test(text));
+  const words = fold(first);
+  if (FOOTER.test(words)) return others().length === 0;
+  if (!TOTAL.test(words)) return false;
+  // A product can be called Total, and its code can be a number.
+  const isName = header.positions.get("name")?.[0] === start;
+  const hasCode = isFilled(cells[header.positions.get("externalId")?.[0] ?? -1]);
+  return !(isName && hasCode) && others().every((text) => FIGURE.test(text));
+}
+
+function usualWidth(rows: SheetRow[]): number {
+  const counts = new Map<number, number>();
+  for (const { cells } of rows) counts.set(cells.length, (counts.get(cells.length) ?? 0) + 1);
+  return best([...counts], ([, count]) => count)?.[0] ?? 0;
+}
+
+/** The rows below the header that hold data. */
+export function dataRows(sheet: Sheet, header: Header, findings: Findings): SheetRow[] {
+  const below = sheet.rows.filter((row) => row.number > header.row);
+  const width = Math.max(header.labels.length, usualWidth(below));
+  // A separator inside an unquoted cell moves every later value into the wrong column.
+  const isShifted = ({ cells }: SheetRow): boolean =>
+    sheet.name === null && (cells.length > width || cells.slice(header.labels.length).some(isFilled));
+  return below.filter((row) => {
+    if (isFurniture(row, header)) {
+      findings.ignore(row.number);
+      return false;
+    }
+    if (!isShifted(row)) return true;
+    const counts = `This row has ${row.cells.length} cells, and the header has ${header.labels.length}`;
+    findings.add(row.number, "", `${counts}. Put quotation marks around a cell that contains the separator`);
+    return false;
+  });
+}
