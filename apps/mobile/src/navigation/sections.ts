@@ -1,8 +1,10 @@
 import type { Query } from "@fieldvisit/device";
 import type { Role } from "@fieldvisit/shared";
 import type { LucideIcon } from "lucide-react-native";
+import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
 import Settings from "lucide-react-native/icons/settings";
 import type { ComponentType } from "react";
+import { IntegrationScreen } from "@/screens/admin/IntegrationScreen";
 import { SettingsScreen } from "@/screens/common/SettingsScreen";
 import type { SectionName } from "./routes";
 
@@ -23,6 +25,7 @@ export const SECTIONS: Partial<Record<SectionName, Section>> = {
   // Supervisor
 
   // Administrator
+  Integration: { icon: ArrowLeftRight, screen: () => IntegrationScreen },
 
   // Everyone
   Settings: { icon: Settings, screen: () => SettingsScreen },

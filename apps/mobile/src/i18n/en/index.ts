@@ -1,5 +1,6 @@
 export { account } from "./account";
 export { common } from "./common";
+export { erp } from "./erp";
 export { files } from "./files";
 export { fix } from "./fix";
 export { format } from "./format";
