@@ -21,6 +21,8 @@ export interface Services {
   onCommit?: (notice: CommitNotice) => void;
   /** How many reverse proxies append to `X-Forwarded-For` on the way here. */
   trustedProxies?: number;
+  /** Replaces the number of rows at which a page of `GET /sync` ends. */
+  pageRows?: number;
   /** Replaces argon2's cost. For tests only. */
   hashCost?: { memoryCost: number; timeCost: number };
 }

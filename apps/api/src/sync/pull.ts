@@ -63,13 +63,13 @@ function partJson(pull: Pull, part: Part, cursor: number, more: boolean): SQL {
   return jsonArray(sql`select ${recordList(part)} from ${tableOf(part)} where ${inPage} and ${visibility[part]}`);
 }
 
-async function readPage(pull: Pull): Promise<Page> {
+async function readPage(pull: Pull, pageRows = PAGE_ROWS): Promise<Page> {
   const { tx, since } = pull;
   const [ahead] = await queryRows<{ latest: number; parts: Part[] | null; pageEnd: number | null }>(
     tx,
-    sql`with ahead as (${rowsAfter(pull, since, PAGE_ROWS)})
+    sql`with ahead as (${rowsAfter(pull, since, pageRows)})
         select tick as latest, (select json_agg(distinct part) from ahead) as parts,
-          (select tick from ahead order by tick offset ${PAGE_ROWS - 1} limit 1) as "pageEnd"
+          (select tick from ahead order by tick offset ${pageRows - 1} limit 1) as "pageEnd"
         from ${clock}`,
   );
   if (!ahead) throw new Error("The clock row is missing");
@@ -99,7 +99,7 @@ export async function pullPage(services: Services, viewer: Viewer, sinceTime?: s
     since >= viewer.latestTick
       ? { cursor: viewer.latestTick, remaining: 0, parts: {} }
       : await services.database.db.transaction(
-          (tx) => readPage({ tx, viewer, visibility: visibilityFor(viewer, now), since }),
+          (tx) => readPage({ tx, viewer, visibility: visibilityFor(viewer, now), since }, services.pageRows),
           { isolationLevel: "repeatable read", accessMode: "read only" },
         );
 

@@ -36,7 +36,7 @@ export async function createStandIn(options: AppOptions & { now?: () => Date } =
     onCommit: (notice) => void commits.push(notice),
     hashCost: { memoryCost: 8, timeCost: 1 },
   };
-  const app = createApp(services, options);
+  let app = createApp(services, options);
   const call: Call = async (path, init) => app.request(new URL(path, ORIGIN).href, init);
   const failure = () => Response.json({ error: { code: "internal", message: "The server failed" } }, { status: 500 });
 
@@ -61,6 +61,12 @@ export async function createStandIn(options: AppOptions & { now?: () => Date } =
       if (network === "offline") throw new TypeError("Network request failed");
       if (network === "failing") return failure();
       return input instanceof Request ? app.request(input, init) : call(String(input), init);
+    },
+
+    /** A new app on the same database, which remembers nothing of the old one. */
+    restart() {
+      services.database = { ...database };
+      app = createApp(services, options);
     },
 
     setNetwork(next: Network) {

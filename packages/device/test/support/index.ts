@@ -1,1 +1,5 @@
+export { type Call, errorResponse, type Network, offline, online, portalPage } from "./calls";
+export { Disk } from "./Disk";
+export { ManualClock } from "./ManualClock";
+export { Phone } from "./Phone";
 export { openSqlite } from "./sqlite";
