@@ -23,3 +23,11 @@ export const systemClock: Clock = {
     return () => clearTimeout(timer);
   },
 };
+
+/** A folder of one user's files. */
+export interface FileStore {
+  list(): Promise<string[]>;
+  /** A file is listed only once it is whole. */
+  write(name: string, content: Uint8Array): Promise<void>;
+  delete(name: string): Promise<void>;
+}

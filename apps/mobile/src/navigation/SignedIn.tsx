@@ -4,6 +4,7 @@ import { QueryClientProvider } from "@tanstack/react-query";
 import { type ReactNode, useLayoutEffect, useState } from "react";
 import { ErrorState, Screen } from "@/components/ui";
 import { createQueryClient, DeviceContext, followDevice, useDeviceQuery, UserContext } from "@/hooks/device";
+import { useMaterialDownloads } from "@/hooks/materials";
 import { useAutomaticSync, useSyncStatus } from "@/hooks/sync";
 import { FirstSyncScreen } from "@/screens/auth/FirstSyncScreen";
 import { AppNavigator } from "./AppNavigator";
@@ -13,6 +14,7 @@ const signedInUser = (db: Reader): Promise<User> => db.me();
 function Workspace(): ReactNode {
   useAutomaticSync();
   const me = useDeviceQuery(signedInUser);
+  useMaterialDownloads(me.data?.role === "rep");
   const hasSynced = useSyncStatus((status) => status.checkpoint.lastSyncAt !== undefined);
   if (!hasSynced) return <FirstSyncScreen />;
   if (!me.data) return <Screen>{me.error && <ErrorState error={me.error} onRetry={() => void me.refetch()} />}</Screen>;

@@ -4,6 +4,7 @@ import type { ComponentType } from "react";
 import { ChangePasswordScreen } from "@/screens/common/ChangePasswordScreen";
 import { PromotionScreen } from "@/screens/common/PromotionScreen";
 import { VisitDetailScreen } from "@/screens/common/VisitDetailScreen";
+import { LogEntryScreen } from "@/screens/rep/LogEntryScreen";
 import type { PushedParams, ScreenProps } from "./routes";
 
 interface PushedScreen<Name extends keyof PushedParams> {
@@ -23,6 +24,7 @@ export const PUSHED_SCREENS: { [Name in keyof PushedParams]: PushedScreen<Name> 
   // Promotions, closed visits and refused records
   Promotion: { screen: () => PromotionScreen },
   VisitDetail: { screen: () => VisitDetailScreen },
+  LogEntry: { screen: () => LogEntryScreen, roles: ["rep"] },
 
   // Physicians, route map and log
 

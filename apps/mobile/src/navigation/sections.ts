@@ -2,10 +2,16 @@ import type { Query } from "@fieldvisit/device";
 import type { Role } from "@fieldvisit/shared";
 import type { LucideIcon } from "lucide-react-native";
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
+import Megaphone from "lucide-react-native/icons/megaphone";
+import NotebookPen from "lucide-react-native/icons/notebook-pen";
+import Package from "lucide-react-native/icons/package";
 import Settings from "lucide-react-native/icons/settings";
 import type { ComponentType } from "react";
 import { IntegrationScreen } from "@/screens/admin/IntegrationScreen";
 import { SettingsScreen } from "@/screens/common/SettingsScreen";
+import { InventoryScreen } from "@/screens/rep/InventoryScreen";
+import { LogScreen } from "@/screens/rep/LogScreen";
+import { PromotionsScreen } from "@/screens/rep/PromotionsScreen";
 import type { SectionName } from "./routes";
 
 interface Section {
@@ -19,6 +25,9 @@ export const SECTIONS: Partial<Record<SectionName, Section>> = {
   // The visit
 
   // Physicians, inventory, promotions and log
+  Inventory: { icon: Package, screen: () => InventoryScreen },
+  Promotions: { icon: Megaphone, screen: () => PromotionsScreen },
+  Log: { icon: NotebookPen, screen: () => LogScreen },
 
   // Messages
 

@@ -4,8 +4,10 @@ import { randomUUID } from "expo-crypto";
 import { create } from "zustand";
 import { claimStorage } from "@/lib/claimStorage";
 import { eraseUserDatabase, openUserDatabase } from "@/lib/database";
+import { materialFiles } from "@/lib/materialFiles";
 import { readSecret, writeSecret } from "@/lib/secrets";
 import { defaultServerUrl } from "@/lib/serverAddress";
+import { materialsOf } from "./materials";
 
 export interface SignInHints {
   serverUrl: string;
@@ -43,10 +45,11 @@ async function leave(device: Device, hints: SignInHints, expired: boolean): Prom
   if (current.phase !== "signedIn" || current.device !== device) return;
   show({ phase: "opening" });
   await device.sync.stop();
+  await materialsOf(device).stop();
   const keep = expired || device.visit.state.getState().draft !== null || (await device.read(pendingCount)) > 0;
   await saveAccount(hints);
   await device.close();
-  if (!keep) await eraseUserDatabase(device.userId);
+  if (!keep) await Promise.all([eraseUserDatabase(device.userId), materialFiles(device.userId).erase()]);
   show({ phase: "signedOut", hints, expired });
 }
 

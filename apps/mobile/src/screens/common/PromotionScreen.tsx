@@ -1,8 +1,34 @@
-import type { ReactNode } from "react";
+import { promotionWithProducts, withPromotion } from "@fieldvisit/device";
+import { isRunning } from "@fieldvisit/shared";
+import Megaphone from "lucide-react-native/icons/megaphone";
+import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Screen } from "@/components/ui";
+import { Presentation } from "@/components/promotions/Presentation";
+import { EmptyState, QueryView, Screen } from "@/components/ui";
+import { useDevice, useDeviceQuery } from "@/hooks/device";
+import { useMaterialDownloads } from "@/hooks/materials";
+import type { ScreenProps } from "@/navigation/routes";
 
-export function PromotionScreen(): ReactNode {
+export function PromotionScreen({ route, navigation }: ScreenProps<"Promotion">): ReactNode {
   const { t } = useTranslation();
-  return <Screen title={t("sections.Promotions")} />;
+  const { visit } = useDevice();
+  const query = useDeviceQuery(promotionWithProducts, route.params.promotionId);
+  const promotion = query.data;
+  const [openedFromVisit] = useState(() => String(navigation.getState().routes.at(-2)?.name) === "Visit");
+  useMaterialDownloads();
+
+  useEffect(() => {
+    // Without focus it is on its way out, and the rep may already have undone the mark.
+    if (!openedFromVisit || !promotion || !navigation.isFocused()) return;
+    visit.edit((draft) => (isRunning(promotion, draft.localDate) ? withPromotion(draft, promotion) : draft));
+  }, [openedFromVisit, promotion, navigation, visit]);
+
+  if (promotion) return <Presentation promotion={promotion} onClose={() => navigation.goBack()} />;
+  return (
+    <Screen title={t("promotions.overline")}>
+      <QueryView query={query} empty={<EmptyState icon={Megaphone} title={t("promotions.gone")} />}>
+        {() => null}
+      </QueryView>
+    </Screen>
+  );
 }
