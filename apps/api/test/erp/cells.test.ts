@@ -2,7 +2,7 @@ import { describe, expect, it } from "vitest";
 import { type CellReader, type Content, contentOf, Unreadable } from "../../src/erp/cells/cell";
 import { dateReader } from "../../src/erp/cells/dates";
 import { numberReader, readCoordinate } from "../../src/erp/cells/numbers";
-import { readCode, readPhone, readYesOrNo } from "../../src/erp/cells/text";
+import { codeReader, readPhone, readYesOrNo } from "../../src/erp/cells/text";
 
 const shown = (value: unknown) => (value instanceof Unreadable ? `refused: ${value.message}` : value);
 const readAll = (contents: Content[], read: CellReader) => contents.map((content) => shown(read(content)));
@@ -111,7 +111,7 @@ describe("text", () => {
 
   it("refuses a code that a spreadsheet damaged", () => {
     const codes = ["007", 42, "1E5", "7.70123E+12", 1.2e17, new Date(0)];
-    expect(readAll(codes, readCode)).toEqual([
+    expect(readAll(codes, codeReader(codes))).toEqual([
       "007",
       "42",
       "1E5",
@@ -119,6 +119,11 @@ describe("text", () => {
       refused("rounded"),
       refused("date"),
     ]);
+  });
+
+  it("takes 501.0 for 501 only when every code is written so", () => {
+    expect(readAll(["501.0", "502.0"], codeReader(["501.0", "502.0"]))).toEqual(["501", "502"]);
+    expect(readAll(["1.0", "1.1"], codeReader(["1.0", "1.1"]))).toEqual(["1.0", "1.1"]);
   });
 
   it("drops a phone's punctuation, but never joins two phones", () => {

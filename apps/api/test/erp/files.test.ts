@@ -38,6 +38,7 @@ describe("a CSV file", () => {
       "as big-endian UTF-16 with no mark": iconv.encode(CLEAN, "utf-16be"),
       "as big-endian UTF-16": iconv.encode(CLEAN, "utf-16be", { addBOM: true }),
       "with decomposed accents": CLEAN.normalize("NFD"),
+      "with invisible characters": CLEAN.replace(" José", "\u00a0José").replace("007", "007\u200b"),
       "with mixed line ends": CLEAN.replace("\n", "\r\n").replace("08\n", "08\r"),
       "with semicolons and decimal commas": SEMICOLONS,
       "under a separator hint and a title": `sep=;\nPhysicians, by name, city, and code\n\nName;All\n${SEMICOLONS}`,
@@ -57,7 +58,7 @@ describe("a CSV file", () => {
   });
 
   it("keeps a record that is only called Total", async () => {
-    expect((await read("name,externalId\nTotal,12\n")).values).toEqual([{ name: "Total", externalId: "12" }]);
+    expect((await read("name,externalId\nTotal,12\nTotal,\n")).values).toEqual([{ name: "Total", externalId: "12" }]);
   });
 
   it("refuses a row that an unquoted separator has shifted", async () => {

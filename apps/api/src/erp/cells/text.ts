@@ -11,10 +11,16 @@ export function readText(content: Content): string | Unreadable {
 }
 
 /** Digits that are a name rather than an amount, which a spreadsheet damages when there are many. */
-export function readCode(content: Content): string | Unreadable {
+function readCode(content: Content): string | Unreadable {
   const rounded =
     typeof content === "number" ? content >= SPREADSHEET_DIGITS : /^\d([.,]\d+)?E\+\d+$/i.test(String(content));
   return rounded ? new Unreadable(`The spreadsheet rounded this to ${content}. ${AS_TEXT}`) : readText(content);
+}
+
+/** A program that took a whole column of codes for numbers writes 501 as 501.0. */
+export function codeReader(contents: Content[]): CellReader {
+  const widened = contents.every((content) => /^\d+\.0$/.test(String(content)));
+  return widened ? (content) => String(content).slice(0, -".0".length) : readCode;
 }
 
 /** A comma, a semicolon or a spaced slash parts two numbers, so those stay and are refused. */

@@ -1,16 +1,16 @@
-import { fold } from "@fieldvisit/shared";
+import { fold, IMPORT_COLUMNS, type ImportKind } from "@fieldvisit/shared";
 import type { Findings } from "../findings";
 import { best, type Header } from "./header";
 import { isFilled, type Sheet, type SheetRow, textOf } from "./sheet";
 
 const TOTAL =
-  /^\W*((grand|gran|overall|sub)[ -]?)?(total(s|es|e)?|sum(a|me)?|soma|gesamt(ergebnis|summe)?|result)( ?(general|geral))?[\s:*]*(\(?\d.*)?$/;
+  /^\W*((grand|gran|overall|sub)[ -]?)?(total(s|es|e)?|sum(a|me)?|soma|gesamt(ergebnis|summe)?|result)( ?(general|geral))?([\s:*]+(\(?\d.*)?)?$/;
 const FOOTER = /^\W*(end of |page \d|(report )?(generated|printed|exported)\b|\d+ (rows?|records?|items?)\b)/;
 const RULE = /^[-=_*`~+ ]{3,}$/;
 const FIGURE = /^(\p{Lu}{1,3}\W)?\P{L}*(\W\p{Lu}{3})?$/u;
 
 /** Reports repeat their header on each page, and close with rules, totals and a line about themselves. */
-function isFurniture({ cells }: SheetRow, header: Header): boolean {
+function isFurniture({ cells }: SheetRow, header: Header, kind: ImportKind): boolean {
   const start = cells.findIndex(isFilled);
   const first = textOf(cells[start]);
   const others = (): string[] =>
@@ -23,10 +23,12 @@ function isFurniture({ cells }: SheetRow, header: Header): boolean {
   const words = fold(first);
   if (FOOTER.test(words)) return others().length === 0;
   if (!TOTAL.test(words)) return false;
-  // A product can be called Total, and its code can be a number.
-  const isName = header.positions.get("name")?.[0] === start;
-  const hasCode = isFilled(cells[header.positions.get("externalId")?.[0] ?? -1]);
-  return !(isName && hasCode) && others().every((text) => FIGURE.test(text));
+  // A product can be called Total and a territory Soma, so a row that has all that a record needs is one.
+  const isRecord = IMPORT_COLUMNS[kind].required.every((column) => {
+    const text = textOf(cells[header.positions.get(column)?.[0] ?? -1]);
+    return column === "name" ? /\p{L}/u.test(text) : text !== "";
+  });
+  return !isRecord && others().every((text) => FIGURE.test(text));
 }
 
 function usualWidth(rows: SheetRow[]): number {
@@ -36,14 +38,14 @@ function usualWidth(rows: SheetRow[]): number {
 }
 
 /** The rows below the header that hold data. */
-export function dataRows(sheet: Sheet, header: Header, findings: Findings): SheetRow[] {
+export function dataRows(sheet: Sheet, header: Header, kind: ImportKind, findings: Findings): SheetRow[] {
   const below = sheet.rows.filter((row) => row.number > header.row);
   const width = Math.max(header.labels.length, usualWidth(below));
   // A separator inside an unquoted cell moves every later value into the wrong column.
   const isShifted = ({ cells }: SheetRow): boolean =>
     sheet.name === null && (cells.length > width || cells.slice(header.labels.length).some(isFilled));
   return below.filter((row) => {
-    if (isFurniture(row, header)) {
+    if (isFurniture(row, header, kind)) {
       findings.ignore(row.number);
       return false;
     }

@@ -63,7 +63,6 @@ function matchColumns(header: Header, { kind, columns = {} }: ImportQuery, findi
 
 /** Finds the table in a CSV or XLSX file: its sheet, its header, our columns and the rows of data. */
 export async function readTable(bytes: Buffer, query: ImportQuery, findings: Findings): Promise<Table> {
-  if (bytes.length === 0) throw new UnreadableFile("The file is empty. Send it as the body of the request");
   const sheets = isWorkbook(bytes) ? await readWorkbook(bytes) : [readCsv(bytes, query)];
   const { header, ...sheet } = chooseSheet(sheets, query, findings);
   const positions = matchColumns(header, query, findings);
@@ -73,5 +72,5 @@ export async function readTable(bytes: Buffer, query: ImportQuery, findings: Fin
     headers: [...new Set(header.labels.filter(Boolean))],
     columns: Object.fromEntries([...positions].map(([column, position]) => [column, header.labels[position] ?? ""])),
   };
-  return { layout, positions, rows: findings.any ? null : dataRows(sheet, header, findings) };
+  return { layout, positions, rows: findings.any ? null : dataRows(sheet, header, query.kind, findings) };
 }

@@ -4,7 +4,7 @@ import type * as z from "zod";
 import { type CellReader, type Content, contentOf, Unreadable } from "../cells/cell";
 import { dateReader } from "../cells/dates";
 import { numberReader, readCoordinate } from "../cells/numbers";
-import { readCode, readPhone, readText, readYesOrNo } from "../cells/text";
+import { codeReader, readPhone, readText, readYesOrNo } from "../cells/text";
 import type { SheetRow } from "../files/sheet";
 import type { Table } from "../files/table";
 import type { Findings } from "../findings";
@@ -12,7 +12,6 @@ import type { Findings } from "../findings";
 const ROWS_BETWEEN_PAUSES = 10_000;
 const PLAIN_READERS = {
   text: readText,
-  code: readCode,
   phone: readPhone,
   yesOrNo: readYesOrNo,
   coordinate: readCoordinate,
@@ -21,7 +20,7 @@ const PLAIN_READERS = {
 export type Values = Record<string, string | number | boolean>;
 
 interface Column<Value> {
-  type: keyof typeof PLAIN_READERS | "count" | "money" | "day" | "month";
+  type: keyof typeof PLAIN_READERS | "code" | "count" | "money" | "day" | "month";
   /** The rule that the same field has in an op. */
   schema: z.ZodType<Value | null | undefined>;
 }
@@ -46,6 +45,7 @@ const readable = (contents: Contents): Content[] =>
   contents.filter((content): content is Content => content !== undefined && !(content instanceof Unreadable));
 
 function readerFor({ type }: AnyColumn, own: Contents, numbers: Content[], query: ImportQuery): CellReader {
+  if (type === "code") return codeReader(readable(own));
   if (type === "day" || type === "month") return dateReader(readable(own), type, query.dateOrder);
   if (type !== "count" && type !== "money") return PLAIN_READERS[type];
   const whole = type === "count";
