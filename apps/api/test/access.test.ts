@@ -30,6 +30,9 @@ const ENDPOINTS: Endpoint[] = [
   ["GET /movements", IN_VIEW, () => ({ path: `/movements?repId=${c.rep.id}` })],
   ["GET /movements", IN_VIEW, () => ({ path: `/movements?stockLotId=${c.lotId}` })],
   ["GET /team/positions", EVERYONE],
+  ["POST /erp/import", ["admin"], () => ({ path: "/erp/import?kind=products", init: { body: "externalId,name" } })],
+  ["GET /erp/template", ["admin"], () => ({ path: "/erp/template?kind=products" })],
+  ["GET /erp/export", ["admin"], () => ({ path: "/erp/export?kind=visits" })],
   [
     "GET /reports/dashboard",
     IN_VIEW,

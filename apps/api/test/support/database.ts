@@ -9,8 +9,9 @@ async function onServer(url: string, statement: string) {
 }
 
 /** In memory or, with TEST_DATABASE_URL set, a new database on that server that is dropped on close. */
-export async function openTestDatabase(): Promise<Database & { url?: string }> {
-  const serverUrl = process.env.TEST_DATABASE_URL;
+export async function openTestDatabase(
+  serverUrl = process.env.TEST_DATABASE_URL,
+): Promise<Database & { url?: string }> {
   if (!serverUrl) return openDatabase({ memory: true });
   const name = `test_${randomUUID().replaceAll("-", "")}`;
   await onServer(serverUrl, `create database ${name}`);

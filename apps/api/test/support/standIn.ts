@@ -20,8 +20,10 @@ export type Network = "online" | "offline" | "failing";
 export type StandIn = Awaited<ReturnType<typeof createStandIn>>;
 
 /** The real API on a throw-away database. It is slow to start: make one per test file, and `reset` it. */
-export async function createStandIn(options: AppOptions & { now?: () => Date } = {}) {
-  const database = await openTestDatabase();
+export async function createStandIn(
+  options: AppOptions & { now?: () => Date; database?: Awaited<ReturnType<typeof openTestDatabase>> } = {},
+) {
+  const database = options.database ?? (await openTestDatabase());
   const realNow = options.now ?? (() => new Date());
   const commits: CommitNotice[] = [];
   let fixedTime: Date | undefined;

@@ -22,7 +22,12 @@ export const EVALUATED_TEXT = new RegExp(`^['\\s]*([=+\\-@＝＋－＠]|${ERROR_
 
 /** One spelling for text that looks the same, whichever system saved it. */
 export const tidy = (text: string): string =>
-  text.normalize("NFC").replace(/\r\n?/g, "\n").replaceAll("\u00a0", " ").replace(/[\u200b\ufeff]/g, "").trim();
+  text
+    .normalize("NFC")
+    .replace(/\r\n?/g, "\n")
+    .replaceAll("\u00a0", " ")
+    .replace(/[\u200b\ufeff]/g, "")
+    .trim();
 
 /** What a cell holds, without the wrapping that programs put around it. Undefined if it is blank. */
 export function contentOf(cell: Cell): Content | Unreadable | undefined {

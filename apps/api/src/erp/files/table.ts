@@ -19,6 +19,8 @@ interface Candidate extends Sheet {
   header: Header;
 }
 
+const EMPTY_FILE = "The file is empty. Export it again";
+
 const namesOf = (sheets: Sheet[]): string[] => sheets.flatMap((sheet) => sheet.name ?? []);
 
 function chooseSheet(sheets: Sheet[], query: ImportQuery, findings: Findings): Candidate {
@@ -36,7 +38,7 @@ function chooseSheet(sheets: Sheet[], query: ImportQuery, findings: Findings): C
       IMPORT_COLUMNS[query.kind].required.every((column) => header.positions.has(column)),
   );
   const chosen = fitting[0] ?? best(candidates, ({ header }) => headerScore(header));
-  if (!chosen) throw new UnreadableFile("The file is empty. Export it again");
+  if (!chosen) throw new UnreadableFile(EMPTY_FILE);
   if (fitting.length > 1) {
     const names = namesOf(fitting).map(quoted).join(", ");
     findings.add(chosen.header.row, "", `Several sheets have these columns: ${names}. Choose one (sheet)`, "sheet");
@@ -63,6 +65,7 @@ function matchColumns(header: Header, { kind, columns = {} }: ImportQuery, findi
 
 /** Finds the table in a CSV or XLSX file: its sheet, its header, our columns and the rows of data. */
 export async function readTable(bytes: Buffer, query: ImportQuery, findings: Findings): Promise<Table> {
+  if (bytes.length === 0) throw new UnreadableFile(EMPTY_FILE);
   const sheets = isWorkbook(bytes) ? await readWorkbook(bytes) : [readCsv(bytes, query)];
   const { header, ...sheet } = chooseSheet(sheets, query, findings);
   const positions = matchColumns(header, query, findings);
