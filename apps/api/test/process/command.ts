@@ -7,7 +7,7 @@ import { inject, onTestFinished } from "vitest";
 
 export const ADMIN = { ADMIN_EMAIL: "admin@example.com", ADMIN_PASSWORD: "a-long-admin-password" };
 
-export function scratchFolder() {
+function scratchFolder() {
   const folder = mkdtempSync(join(tmpdir(), "fieldvisit-test-"));
   onTestFinished(() => rmSync(folder, { recursive: true, force: true }));
   return folder;
@@ -17,14 +17,13 @@ export function scratchFolder() {
 export interface Place {
   cwd: string;
   env?: Record<string, string>;
-  bundle?: string;
 }
 
 export const emptyPlace = (env = {}): Place => ({ cwd: scratchFolder(), env });
 export const withEnv = (place: Place, env): Place => ({ ...place, env: { ...place.env, ...env } });
 
-function launch({ cwd, env, bundle = inject("bundle") }: Place, args: string[]) {
-  const child = spawn(process.execPath, [bundle, ...args], { cwd, env: { PATH: process.env.PATH, ...env } });
+function launch({ cwd, env }: Place, args: string[]) {
+  const child = spawn(process.execPath, [inject("bundle"), ...args], { cwd, env: { PATH: process.env.PATH, ...env } });
   const printed = { stdout: "", stderr: "" };
   child.stdout.on("data", (chunk) => (printed.stdout += chunk));
   child.stderr.on("data", (chunk) => (printed.stderr += chunk));

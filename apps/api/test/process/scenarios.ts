@@ -77,5 +77,5 @@ export async function moveTheDemoTo(target: Place) {
   expect(after.company).toEqual(before.company);
   expect(after.epoch).not.toBe(before.epoch);
   expect(after.cursor >= before.cursor).toBe(true);
-  return { server, rep, company: before.company };
+  return { rep, company: before.company };
 }
