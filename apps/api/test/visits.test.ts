@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { COLLECTIONS, recordSchemas, unitsIn } from "@fieldvisit/shared";
+import { COLLECTIONS, derivedId, recordSchemas, reversalIdOf, unitsIn } from "@fieldvisit/shared";
 import { describe, expect, test } from "vitest";
 import { deleteOp, line, NOW, OFFICE, TODAY, upsertOp } from "./support";
 import { outcomes, useCompany } from "./useCompany";
@@ -192,4 +192,19 @@ describe("a correction", () => {
     expect(await theVisit()).toMatchObject({ note: "later", nextStep: "Call", deliveries: [delivery] });
     expect(await onHand()).toBe(9);
   });
+});
+
+test("a movement is never overwritten by one whose derived id it holds", async () => {
+  const [voided, short] = [line(c.lotId, 1), line(c.lotId, 9)];
+  const squatters = [reversalIdOf(voided.id), derivedId("shortfall", short.id)].map((id) => ({
+    ...line(c.lotId, 1),
+    id,
+  }));
+  const id = await c.rep.put("visit", c.completed({ deliveries: [voided, ...squatters] }));
+  const ops = [
+    upsertOp("visitCorrection", { updatedAt: NOW, reason: "Not given", voidDeliveryIds: [voided.id] }, id),
+    upsertOp("visit", c.completed({ deliveries: [short] })),
+  ];
+  expect(await outcomes(c.rep, ...ops)).toEqual(["id_taken", "id_taken"]);
+  expect([await onHand(), unitsIn((await c.rep.pullAll()).movements)]).toEqual([7, 7]);
 });

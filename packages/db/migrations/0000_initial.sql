@@ -259,6 +259,7 @@ CREATE INDEX "routes_rep_id_tick_index" ON "routes" USING btree ("rep_id","tick"
 CREATE INDEX "visits_rep_id_tick_index" ON "visits" USING btree ("rep_id","tick");--> statement-breakpoint
 CREATE INDEX "visits_local_date_index" ON "visits" USING btree ("local_date");--> statement-breakpoint
 CREATE INDEX "visits_physician_id_index" ON "visits" USING btree ("physician_id");--> statement-breakpoint
+CREATE INDEX "visits_flagged_index" ON "visits" USING btree ("local_date") WHERE cardinality(flags) > 0;--> statement-breakpoint
 CREATE INDEX "visits_figures_index" ON "visits" USING btree ("rep_id","local_date","status","physician_id","outcome","units","minutes");--> statement-breakpoint
 CREATE INDEX "lots_tick_index" ON "lots" USING btree ("tick");--> statement-breakpoint
 CREATE INDEX "lots_rep_id_tick_index" ON "lots" USING btree ("rep_id","tick");--> statement-breakpoint

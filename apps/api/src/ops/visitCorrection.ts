@@ -1,4 +1,4 @@
-import { correctVisit, earlier, Refusal } from "@fieldvisit/shared";
+import { correctVisit, earlier, Refusal, reversalIdOf } from "@fieldvisit/shared";
 import { bookMovements, loadDeliveries, signatureRule } from "../store/stock";
 import { assertOwn, type Handler } from "./handler";
 
@@ -7,6 +7,7 @@ export const visitCorrection: Handler<"visitCorrection"> = {
 
   async load({ store }, upserts, recordIds) {
     const visits = await store.visits.load(recordIds);
+    await store.movements.load(upserts.flatMap((op) => op.payload.voidDeliveryIds.map(reversalIdOf)));
     await loadDeliveries(
       store,
       [...visits, ...upserts.map((op) => op.payload)].flatMap(({ deliveries }) => deliveries),

@@ -102,10 +102,16 @@ export async function dashboard(
     const effectiveness = routeEffectiveness(rep.completedStops, rep.plannedStops);
     reps.set(rep.repId, { ...rep, routeEffectiveness: effectiveness, visitTarget: 0, objectives: [] });
   }
+  // A company's thousands of objectives are mostly alike, and date arithmetic on each would outlast the queries.
+  const prorated = new Map<string, number>();
   for (const { repId, ...objective } of goals) {
     const rep = reps.get(repId);
     rep?.objectives.push(objective);
-    if (rep && objective.metric === "visits") rep.visitTarget += proratedTarget(objective, query.from, query.to);
+    if (!rep || objective.metric !== "visits") continue;
+    const key = `${objective.periodStart} ${objective.periodEnd} ${objective.target}`;
+    const share = prorated.get(key) ?? proratedTarget(objective, query.from, query.to);
+    prorated.set(key, share);
+    rep.visitTarget += share;
   }
   return { reps: [...reps.values()], sales: salesFigures };
 }

@@ -10,6 +10,8 @@ import {
 } from "@fieldvisit/shared";
 import type { Store } from "./store";
 
+const shortfallIdOf = (deliveryId: string): string => derivedId("shortfall", deliveryId);
+
 /** Appends a movement and keeps its lot's sums. The lot is created if the store lacks it, so load it first. */
 export function addMovement(store: Store, lot: StockLot, movement: StockMovement): void {
   if (store.movements.get(movement.id)) throw new Refusal("id_taken", "That id belongs to another stock movement");
@@ -24,7 +26,13 @@ export function addMovement(store: Store, lot: StockLot, movement: StockMovement
 export async function loadDeliveries(store: Store, deliveries: Visit["deliveries"]): Promise<void> {
   const lots = await store.lots.load(deliveries.map((line) => line.stockLotId));
   await store.products.load(lots.map((lot) => lot.productId));
-  await store.movements.load(deliveries.map((line) => line.id));
+  const left = new Map(lots.map((lot) => [lot.id, lot.qtyOnHand]));
+  for (const { stockLotId, qty } of deliveries) left.set(stockLotId, (left.get(stockLotId) ?? 0) - qty);
+  const mayFallShort = deliveries.filter((line) => (left.get(line.stockLotId) ?? 0) < 0);
+  await store.movements.load([
+    ...deliveries.map((line) => line.id),
+    ...mayFallShort.map((line) => shortfallIdOf(line.id)),
+  ]);
 }
 
 export const signatureRule =
@@ -45,7 +53,7 @@ export function bookMovements(store: Store, visit: Visit, movements: StockMoveme
       }
       const shortfall = -movement.qty - lot.qtyOnHand;
       if (shortfall > 0) {
-        const id = derivedId("shortfall", movement.id);
+        const id = shortfallIdOf(movement.id);
         const reason = "Delivered more than was on record";
         addMovement(store, lot, { ...movement, id, type: "adjustment", qty: shortfall, reason });
         booked = withFlag(booked, "stock-shortfall", true);

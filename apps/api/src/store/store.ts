@@ -46,7 +46,7 @@ export class Store {
     this.physicians = new WorkingSet(journal, schema.physicians, { groupOf: (row) => row.externalId });
     this.products = new WorkingSet(journal, schema.products, { groupOf: (row) => row.externalId });
     this.lots = new WorkingSet(journal, schema.lots);
-    this.movements = new WorkingSet(journal, schema.movements);
+    this.movements = new WorkingSet(journal, schema.movements, { appendOnly: true });
     this.promotions = new WorkingSet(journal, schema.promotions);
     this.routes = new WorkingSet(journal, schema.routes, {
       groupOf: (route) => pairKey(route.repId, route.date),

@@ -17,6 +17,8 @@ interface Traits<Row> {
   groupOf?: (row: Row) => string | null;
   /** Columns that follow from the rest of the row. */
   derive?: (row: Row) => object;
+  /** A stored row is never replaced: putting its id again fails the whole write. */
+  appendOnly?: boolean;
 }
 
 /** One table's rows within a write: loaded in bulk, read and changed in memory, then saved in bulk. */
@@ -91,7 +93,7 @@ export class WorkingSet<Row extends { id: string }> {
     if (this.deletedIds.size > 0) await tx.delete(this.table).where(isAnyOf(this.table.id, [...this.deletedIds]));
     const rows = this.changed().map((row) => ({ ...row, ...this.traits.derive?.(row), tick: this.ticks.get(row.id) }));
     if (rows.length === 0) return;
-    const allNew = rows.every(({ id }) => this.absentIds.has(id));
+    const allNew = this.traits.appendOnly || rows.every(({ id }) => this.absentIds.has(id));
     await insertAll(tx, this.table, rows, allNew ? undefined : replaceOnConflict(this.table));
   }
 

@@ -1,4 +1,5 @@
 import type { LogType, Metric, Outcome, RouteStop, Visit, VisitFlag } from "@fieldvisit/shared";
+import { sql } from "drizzle-orm";
 import {
   boolean,
   date,
@@ -49,6 +50,9 @@ export const visits = pgTable(
     index().on(table.repId, table.tick),
     index().on(table.localDate),
     index().on(table.physicianId),
+    index("visits_flagged_index")
+      .on(table.localDate)
+      .where(sql`cardinality(flags) > 0`),
     // Holds all that the dashboard adds up, so that it never reads the table.
     index("visits_figures_index").on(
       table.repId,
