@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { payloadSchemas } from "@fieldvisit/shared";
+import sharp from "sharp";
 import { describe, expect, test } from "vitest";
 import { deleteOp, NOW, type OpDraft, PASSWORD, TODAY, upsertOp } from "./support";
 import { useCompany } from "./useCompany";
@@ -17,6 +18,14 @@ const IN_VIEW: Person[] = ["rep", ...MANAGERS];
 type Sent = { path?: string; init?: RequestInit; json?: unknown };
 type Endpoint = [route: string, allowed: readonly Person[], prepare?: () => Sent | Promise<Sent>];
 
+const picture = async () => ({
+  method: "POST",
+  body: await sharp({ create: { width: 8, height: 8, channels: 3, background: "red" } })
+    .png()
+    .toBuffer(),
+});
+const material = async () => (await (await c.admin.fetch("/materials", await picture())).json()).materialUrl;
+
 const PUBLIC = ["POST /auth/login", "POST /auth/refresh", "POST /auth/logout", "GET /health"];
 const ENDPOINTS: Endpoint[] = [
   ["GET /config", EVERYONE],
@@ -31,6 +40,9 @@ const ENDPOINTS: Endpoint[] = [
   ["GET /movements", IN_VIEW, () => ({ path: `/movements?stockLotId=${c.lotId}` })],
   ["GET /team/positions", EVERYONE],
   ["POST /erp/import", ["admin"], () => ({ path: "/erp/import?kind=products", init: { body: "externalId,name" } })],
+  ["POST /materials", ["admin"], async () => ({ init: await picture() })],
+  ["GET /materials/{id}", EVERYONE, async () => ({ path: await material() })],
+  ["GET /materials/{id}/pages/{page}", EVERYONE, async () => ({ path: (await c.rep.get(await material())).pages[0] })],
   ["GET /erp/template", ["admin"], () => ({ path: "/erp/template?kind=products" })],
   ["GET /erp/export", ["admin"], () => ({ path: "/erp/export?kind=visits" })],
   [

@@ -68,7 +68,7 @@ async function readPage(pull: Pull, pageRows = PAGE_ROWS): Promise<Page> {
   const [ahead] = await queryRows<{ latest: number; parts: Part[] | null; pageEnd: number | null }>(
     tx,
     sql`with ahead as (${rowsAfter(pull, since, pageRows)})
-        select tick as latest, (select json_agg(distinct part) from ahead) as parts,
+        select tick as latest, (select json_agg(part) from (select distinct part from ahead) found) as parts,
           (select tick from ahead order by tick offset ${pageRows - 1} limit 1) as "pageEnd"
         from ${clock}`,
   );
