@@ -3,7 +3,7 @@ import { useEffect, useState } from "react";
 import { AppState } from "react-native";
 
 /** Reads the clock on an interval, and on return to the foreground, since timers stop in the background. */
-function useClock<Value>(read: () => Value, intervalMs: number): Value {
+export function useClock<Value>(read: () => Value, intervalMs: number): Value {
   const [value, setValue] = useState(read);
   useEffect(() => {
     const update = (): void => setValue(read);

@@ -3,6 +3,7 @@ import LayoutGrid from "lucide-react-native/icons/layout-grid";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { TabBar, tabOptions, useTabScreenOptions } from "@/components/ui";
+import { OpenVisitBar } from "@/components/visit/OpenVisitBar";
 import { useMe } from "@/hooks/device";
 import { useIsWide } from "@/theme";
 import { menuOf, useWaitingCounts } from "./menu";
@@ -20,7 +21,10 @@ export function HomeTabs(): ReactNode {
   const { tabs, more } = menuOf(role);
   const waitingUnderMore = more.reduce((sum, { name }) => sum + (counts[name] ?? 0), 0);
   return (
-    <Tabs.Navigator screenOptions={useTabScreenOptions()} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs.Navigator
+      screenOptions={useTabScreenOptions()}
+      tabBar={(props) => <TabBar {...props} accessory={<OpenVisitBar />} />}
+    >
       {(wide ? [...tabs, ...more] : tabs).map(({ name, icon, screen }) => (
         <Tabs.Screen
           key={name}

@@ -5,6 +5,10 @@ import { ChangePasswordScreen } from "@/screens/common/ChangePasswordScreen";
 import { PromotionScreen } from "@/screens/common/PromotionScreen";
 import { VisitDetailScreen } from "@/screens/common/VisitDetailScreen";
 import { LogEntryScreen } from "@/screens/rep/LogEntryScreen";
+import { SignatureScreen } from "@/screens/rep/SignatureScreen";
+import { VisitBriefScreen } from "@/screens/rep/VisitBriefScreen";
+import { VisitScreen } from "@/screens/rep/VisitScreen";
+import { VisitSummaryScreen } from "@/screens/rep/VisitSummaryScreen";
 import type { PushedParams, ScreenProps } from "./routes";
 
 interface PushedScreen<Name extends keyof PushedParams> {
@@ -12,6 +16,8 @@ interface PushedScreen<Name extends keyof PushedParams> {
   screen: () => ComponentType<ScreenProps<Name>>;
   /** Every role, unless given. */
   roles?: Role[];
+  /** For the open visit itself, and for screens that are turned toward the physician. */
+  noVisitBar?: boolean;
   options?: NativeStackNavigationOptions;
 }
 
@@ -20,9 +26,14 @@ export const PUSHED_SCREENS: { [Name in keyof PushedParams]: PushedScreen<Name> 
   ChangePassword: { screen: () => ChangePasswordScreen },
 
   // The visit
+  VisitBrief: { screen: () => VisitBriefScreen, roles: ["rep"] },
+  Visit: { screen: () => VisitScreen, roles: ["rep"], noVisitBar: true },
+  // No swipe back: a signature that starts near the edge would be taken for one.
+  Signature: { screen: () => SignatureScreen, roles: ["rep"], noVisitBar: true, options: { gestureEnabled: false } },
+  VisitSummary: { screen: () => VisitSummaryScreen, roles: ["rep"] },
 
   // Promotions, closed visits and refused records
-  Promotion: { screen: () => PromotionScreen },
+  Promotion: { screen: () => PromotionScreen, noVisitBar: true },
   VisitDetail: { screen: () => VisitDetailScreen },
   LogEntry: { screen: () => LogEntryScreen, roles: ["rep"] },
 

@@ -28,6 +28,11 @@ export type PushedParams = {
   ChangePassword: undefined;
 
   // The visit
+  VisitBrief: { physicianId: string };
+  /** The open visit. With none open and a physician given, it takes a fix and starts one. */
+  Visit: { physicianId?: string } | undefined;
+  Signature: undefined;
+  VisitSummary: { visitId: string };
 
   // Promotions, closed visits and refused records
   /** Pushed from the Visit screen, it marks itself as presented. From anywhere else it marks nothing. */

@@ -5,6 +5,7 @@ import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
 import Megaphone from "lucide-react-native/icons/megaphone";
 import NotebookPen from "lucide-react-native/icons/notebook-pen";
 import Package from "lucide-react-native/icons/package";
+import CalendarCheck from "lucide-react-native/icons/calendar-check";
 import Settings from "lucide-react-native/icons/settings";
 import type { ComponentType } from "react";
 import { IntegrationScreen } from "@/screens/admin/IntegrationScreen";
@@ -12,6 +13,7 @@ import { SettingsScreen } from "@/screens/common/SettingsScreen";
 import { InventoryScreen } from "@/screens/rep/InventoryScreen";
 import { LogScreen } from "@/screens/rep/LogScreen";
 import { PromotionsScreen } from "@/screens/rep/PromotionsScreen";
+import { TodayScreen } from "@/screens/rep/TodayScreen";
 import type { SectionName } from "./routes";
 
 interface Section {
@@ -23,6 +25,7 @@ interface Section {
 
 export const SECTIONS: Partial<Record<SectionName, Section>> = {
   // The visit
+  Today: { icon: CalendarCheck, screen: () => TodayScreen },
 
   // Physicians, inventory, promotions and log
   Inventory: { icon: Package, screen: () => InventoryScreen },

@@ -82,6 +82,18 @@ export class OpenVisit {
     this.edit((draft) => withSample(draft, lot, qty, this.tools.stockDay(draft.localDate), this.tools.newId));
   }
 
+  /** Gives a physician who has no location the one at which this visit started. */
+  async placePhysician(): Promise<void> {
+    const { draft } = this.state.getState();
+    if (!draft) return;
+    const { lat, lng } = draft.fix;
+    await this.tools.queue.save("physician", draft.physicianId, {
+      ...{ lat, lng },
+      updatedAt: this.tools.clock.now().toISOString(),
+    });
+    this.edit((current) => ({ ...current, distanceFromPhysicianM: 0 }));
+  }
+
   /** Writes whatever is newest when its turn comes, so a burst of typing makes few writes. */
   async save(): Promise<void> {
     try {

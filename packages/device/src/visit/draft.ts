@@ -1,12 +1,16 @@
 import {
   type Delivery,
+  distanceToPhysician,
   type Fix,
+  fixFlags,
   isExpired,
   type Outcome,
+  type Physician,
   type Promotion,
   type Receipt,
   Refusal,
   type StockLot,
+  type VisitFlag,
 } from "@fieldvisit/shared";
 
 /** The open visit. It lives in a table of its own, which no pull touches. */
@@ -31,6 +35,14 @@ export interface VisitDraft {
 
 /** A lot, with what it held before the open visit took from it. */
 export type DeliverableLot = Pick<StockLot, "id" | "productId" | "expiry"> & { qtyBeforeVisit: number };
+
+/** The flags that the visit's start earns, against the physician's location as it is now. */
+export function startFlags(
+  { fix, startedAt }: Pick<VisitDraft, "fix" | "startedAt">,
+  physician: Physician | undefined,
+): VisitFlag[] {
+  return fixFlags({ ...fix, startedAt, fixAt: fix.at, distanceFromPhysicianM: distanceToPhysician(fix, physician) });
+}
 
 export function withProduct(draft: VisitDraft, productId: string, presented: boolean): VisitDraft {
   if (draft.productIdsPresented.includes(productId) === presented) return draft;

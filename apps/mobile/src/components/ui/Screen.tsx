@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { NavigationContext, NavigationRouteContext } from "@react-navigation/native";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import { use, type ReactNode } from "react";
+import { createContext, use, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -28,6 +28,9 @@ interface ScreenProps {
   children?: ReactNode;
   testID?: string;
 }
+
+/** What a navigator shows at the foot of a screen, above its main action. It may render nothing. */
+export const ScreenAccessory = createContext<ReactNode>(null);
 
 function useStackBack(): (() => void) | undefined {
   const navigation = use(NavigationContext);
@@ -98,6 +101,7 @@ export function Screen({
         ) : (
           <View style={[styles.column, styles.fill]}>{children}</View>
         )}
+        <View style={[styles.column, styles.accessory]}>{use(ScreenAccessory)}</View>
         {!!footer && <View style={[styles.column, styles.bar, styles.footer]}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>
@@ -112,6 +116,7 @@ const useStyles = makeStyles(({ colors }) => ({
   titles: { flexGrow: 1, flexShrink: 1 },
   actions: { maxWidth: "100%" },
   bar: { paddingHorizontal: space.lg, paddingBottom: space.md, gap: space.sm },
+  accessory: { paddingHorizontal: space.lg },
   footer: { paddingTop: space.md },
   content: { flexGrow: 1, paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.xxl, gap: space.lg },
 }));

@@ -21,7 +21,7 @@ export { QuantityStepper } from "./QuantityStepper";
 export { QueryView } from "./QueryView";
 export { ReorderList } from "./ReorderList";
 export { Row } from "./Row";
-export { Screen } from "./Screen";
+export { Screen, ScreenAccessory } from "./Screen";
 export { Section } from "./Section";
 export { Segmented } from "./Segmented";
 export { MultiSelectField, SelectField } from "./SelectField";

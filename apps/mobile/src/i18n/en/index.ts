@@ -12,4 +12,6 @@ export { physicians } from "./physicians";
 export { promotions } from "./promotions";
 export { sections } from "./sections";
 export { sync } from "./sync";
+export { today } from "./today";
+export { visit } from "./visit";
 export { visitRecord } from "./visitRecord";

@@ -1,0 +1,80 @@
+import { startFlags } from "@fieldvisit/device";
+import { distanceToPhysician, type Physician } from "@fieldvisit/shared";
+import MapPinPlus from "lucide-react-native/icons/map-pin-plus";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { physicianDetail } from "@/components/physicians/PhysicianRow";
+import { Card, Hero, Notice, Text, toast } from "@/components/ui";
+import { useCommand } from "@/hooks/command";
+import { useDevice } from "@/hooks/device";
+import { useDraft } from "@/hooks/openVisit";
+import { formatDistance } from "@/i18n";
+import { space } from "@/theme";
+import { Elapsed } from "./Elapsed";
+import { VisitFlags } from "./VisitFlags";
+
+function Figure({ label, children }: { label: string; children: ReactNode }): ReactNode {
+  return (
+    <View accessible style={styles.figure}>
+      {children}
+      <Text variant="caption" muted>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+/** Who, for how long and how far away, then whatever about the start will be flagged. */
+export function VisitHero({ physician }: { physician: Physician | undefined }): ReactNode {
+  const { t } = useTranslation();
+  const { visit } = useDevice();
+  const fix = useDraft((draft) => draft.fix);
+  const startedAt = useDraft((draft) => draft.startedAt);
+  const distance = distanceToPhysician(fix, physician);
+  const flags = startFlags({ fix, startedAt }, physician);
+  // Any other flag means that the fix is too doubtful to become the office's location.
+  const canPlace = physician && flags.length === 1 && flags[0] === "no-physician-location";
+  const place = useCommand(async () => {
+    await visit.placePhysician();
+    toast(t("visit.place.done"));
+  });
+
+  return (
+    <>
+      <Hero
+        overline={t("visit.inProgress")}
+        title={physician?.name ?? t("today.unknownPhysician")}
+        subtitle={physician && physicianDetail(physician)}
+      >
+        <Card style={styles.figures}>
+          <Figure label={t("visit.elapsed")}>
+            <Elapsed since={startedAt} variant="heading" />
+          </Figure>
+          <Figure label={t("visit.fromOffice")}>
+            <Text variant="heading">{distance === null ? t("visit.unknown") : formatDistance(distance)}</Text>
+          </Figure>
+          <Figure label={t("visit.accuracy")}>
+            <Text variant="heading">±{formatDistance(fix.accuracyM)}</Text>
+          </Figure>
+        </Card>
+      </Hero>
+      {canPlace ? (
+        <Notice
+          tone="warning"
+          icon={MapPinPlus}
+          title={t("visitRecord.flags.no-physician-location.label")}
+          message={t("visit.place.message")}
+          action={{ label: t("visit.place.action"), onPress: place.run }}
+        />
+      ) : (
+        <VisitFlags flags={flags} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { flexDirection: "row", flexWrap: "wrap", paddingVertical: space.md },
+  figure: { flexGrow: 1, maxWidth: "100%" },
+});

@@ -1,0 +1,76 @@
+import { type DayPlan, dayPlan, type ObjectiveProgress, objectivesOn, type Reader } from "@fieldvisit/device";
+import { shiftDay } from "@fieldvisit/shared";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ConnectionBadge } from "@/components/sync/ConnectionBadge";
+import { SyncButton } from "@/components/sync/SyncButton";
+import { DayToolbar } from "@/components/today/DayToolbar";
+import { Objectives } from "@/components/today/Objectives";
+import { StopList } from "@/components/today/StopList";
+import { completedCount } from "@/components/today/stops";
+import { TodayHero } from "@/components/today/TodayHero";
+import { TodayNotices } from "@/components/today/TodayNotices";
+import { QueryView, Screen, Section } from "@/components/ui";
+import { useDeviceSearch } from "@/hooks/device";
+import { useToday } from "@/hooks/time";
+import { formatDay } from "@/i18n";
+
+interface Agenda {
+  day: string;
+  plan: DayPlan;
+  /** The one for the hero: the shortest that counts visits, or else the shortest. */
+  main: ObjectiveProgress | undefined;
+  others: ObjectiveProgress[];
+}
+
+async function agendaOn(db: Reader, day: string): Promise<Agenda> {
+  const objectives = await objectivesOn(db, day);
+  const main = objectives.find(({ metric }) => metric === "visits") ?? objectives[0];
+  return { day, plan: await dayPlan(db, day), main, others: objectives.filter((objective) => objective !== main) };
+}
+
+export function TodayScreen(): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  const [offset, setOffset] = useState(0);
+  const wanted = shiftDay(today, offset);
+  return (
+    <Screen
+      title={offset === 0 ? t("sections.Today") : formatDay(wanted, "short")}
+      scroll={false}
+      actions={
+        <>
+          <ConnectionBadge />
+          <SyncButton />
+        </>
+      }
+      toolbar={<DayToolbar onStep={(days) => setOffset((before) => before + days)} />}
+    >
+      <QueryView inset query={useDeviceSearch(agendaOn, wanted)}>
+        {({ day, plan, main, others }) => (
+          <StopList
+            plan={plan}
+            isToday={day === today}
+            header={
+              <>
+                <TodayNotices />
+                <TodayHero
+                  {...{ day, plan }}
+                  objective={main}
+                  onBackToToday={day === today ? undefined : () => setOffset(0)}
+                />
+                {plan.stops.length > 0 && (
+                  <Section
+                    title={t("today.route")}
+                    note={t("today.routeTally", { done: completedCount(plan.stops), total: plan.stops.length })}
+                  />
+                )}
+              </>
+            }
+            footer={<Objectives objectives={others} />}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
