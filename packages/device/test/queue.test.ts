@@ -108,6 +108,19 @@ describe("a refused op", () => {
     expect([await shown(), await phone.device.read(pendingCount)]).toEqual([undefined, 0]);
   });
 
+  it("never overwrites a later version of its record that the server has taken", async () => {
+    const admin = await syncedPhone(company.admin);
+    for (const name of ["Older", "Newer"]) {
+      await admin.device.queue.save("product", company.productId, { name, presentation: "", active: true });
+    }
+    admin.network = async (call) => (JSON.stringify(call.ops).includes("Older") ? errorResponse(500) : call.deliver());
+    await admin.device.sync.now();
+    expect(await admin.device.read((db) => db.list("products"))).toMatchObject([{ name: "Newer" }]);
+    admin.network = online;
+    await admin.device.sync.now();
+    expect((await company.admin.pullAll()).products).toMatchObject([{ name: "Newer" }]);
+  });
+
   it("does not come back to life with a new epoch", async () => {
     const { admin } = await adminWithRefusedAdjustment();
     await company.allocate(company.rep, 4);

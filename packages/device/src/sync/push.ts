@@ -33,6 +33,16 @@ async function nextBatch(db: Reader, kind: string, afterSeq: number): Promise<Ou
   return due.filter((op, index) => (characters += op.json.length) <= MAX_BATCH_CHARACTERS || index === 0);
 }
 
+/** These ops carry a whole record. Once the server has a later one, a refused one could only undo it. */
+const dropSuperseded = (db: Writer): Promise<void> =>
+  db.run(
+    ["queue"],
+    `DELETE FROM ops WHERE state = 'waiting' AND error IS NOT NULL
+       AND entity IN ('route', 'routeOrder', 'logEntry', 'product', 'promotion', 'objective')
+       AND EXISTS (SELECT 1 FROM ops later WHERE later.state = 'acked' AND later.seq > ops.seq
+         AND later.entity = ops.entity AND later.record_id = ops.record_id)`,
+  );
+
 async function recordResults(db: Writer, results: OpResult[]): Promise<void> {
   await db.run(
     ["queue"],
@@ -44,6 +54,7 @@ async function recordResults(db: Writer, results: OpResult[]): Promise<void> {
     const sql = "UPDATE ops SET attempts = attempts + 1, error_code = ?, error = ? WHERE id = ?";
     await db.run(["queue"], sql, result.error.code, result.error.message, result.id);
   }
+  await dropSuperseded(db);
   // A position is not worth keeping once answered, and nobody can act on a failed read mark.
   await db.run(
     [],
