@@ -22,10 +22,14 @@ type RepObjective = RepFigures["objectives"][number] & { repId: string };
 const completedVisits = (repId: SQL, from: SQL | string, to: SQL | string): SQL =>
   sql`${visits} where visits.rep_id = ${repId} and local_date between ${from} and ${to} and status = 'completed'`;
 
-/** The shared `achievement` rule in SQL. Counting physicians takes a sort, so it can be switched off. */
-const achievements = (countPhysicians: SQL): SQL => sql`
-  count(*) as visits, coalesce(sum(units), 0) as samples,
-  count(distinct physician_id) filter (where ${countPhysicians} and outcome <> 'absent') as "physiciansCovered"`;
+/** The shared `achievement` rule in SQL. Grouping by physician is quicker than `count(distinct)`, which sorts. */
+const achievements = (completed: SQL): SQL => sql`
+  select coalesce(sum(visits), 0) as visits, coalesce(sum(units), 0) as samples,
+    count(*) filter (where seen) as "physiciansCovered", coalesce(sum(minutes), 0) as "minutesInVisits"
+  from (
+    select count(*) as visits, sum(units) as units, sum(minutes) as minutes, bool_or(outcome <> 'absent') as seen
+    from ${completed} group by physician_id
+  ) by_physician`;
 
 function totalsOf(db: Db, viewer: Viewer, { from, to, repId }: DashboardQuery, today: string): Promise<Totals[]> {
   const worked = completedVisits(sql`users.id`, from, to);
@@ -38,7 +42,7 @@ function totalsOf(db: Db, viewer: Viewer, { from, to, repId }: DashboardQuery, t
     sql`select users.id as "repId", name, done.*, planned.*,
           ${daysFrom(from, to) < MAX_SCHEDULE_DAYS ? jsonArray(schedule) : sql`'[]'::json`} as schedule
         from ${users},
-          lateral (select ${achievements(sql`true`)}, coalesce(sum(minutes), 0) as "minutesInVisits" from ${worked}) done,
+          lateral (${achievements(worked)}) done,
           lateral (
             select coalesce(sum(planned_stops), 0) as "plannedStops", coalesce(sum(completed_stops), 0) as "completedStops"
             from ${routes} where routes.rep_id = users.id and date between ${from} and ${earlier(to, today)}
@@ -57,16 +61,13 @@ function objectivesOf(db: Db, viewer: Viewer, { from, to, repId }: DashboardQuer
     sql`select goal.*, period.rep_id as "repId", period_start as "periodStart", period_end as "periodEnd",
           case metric when 'visits' then done.visits when 'samples' then samples else "physiciansCovered" end as achieved
         from (
-          select rep_id, period_start, period_end, bool_or(metric = 'physicians_covered') as counts_physicians,
+          select rep_id, period_start, period_end,
             array_agg(id) as ids, array_agg(metric) as metrics, array_agg(target) as targets
           from ${objectives}
           where ${repScope(viewer, objectives.repId, repId)} and period_start <= ${to} and period_end >= ${from}
           group by rep_id, period_start, period_end
         ) period,
-          lateral (
-            select ${achievements(sql`(counts_physicians)`)}
-            from ${completedVisits(sql`period.rep_id`, sql`period_start`, sql`period_end`)}
-          ) done,
+          lateral (${achievements(completedVisits(sql`period.rep_id`, sql`period_start`, sql`period_end`))}) done,
           unnest(ids, metrics, targets) as goal(id, metric, target)
         order by period_start, metric, id`,
   );
