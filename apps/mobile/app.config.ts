@@ -1,5 +1,7 @@
 import type { ExpoConfig } from "expo/config";
 
+const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
+
 const config: ExpoConfig = {
   name: "FieldVisit",
   slug: "fieldvisit",
@@ -20,7 +22,9 @@ const config: ExpoConfig = {
   },
   web: { bundler: "metro", output: "single", lang: "en", favicon: "./assets/icon.png" },
   icon: "./assets/icon.png",
+  extra: { hasGoogleMapsKey: Boolean(androidGoogleMapsApiKey) },
   plugins: [
+    ["react-native-maps", { androidGoogleMapsApiKey }],
     "@react-native-community/datetimepicker",
     [
       "expo-splash-screen",

@@ -12,6 +12,7 @@ export * from "./queries/log";
 export * from "./queries/promotions";
 export * from "./queries/queue";
 export * from "./queries/stock";
+export * from "./queries/users";
 export type { PendingOp } from "./queue/ops";
 export type { Reader, Topic } from "./store/Reader";
 export type { SyncStatus } from "./sync/SyncLoop";

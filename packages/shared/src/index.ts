@@ -20,4 +20,5 @@ export * from "./rules/promotions";
 export * from "./rules/routes";
 export * from "./rules/search";
 export * from "./rules/stock";
+export * from "./rules/stopOrder";
 export * from "./rules/visits";

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { expect, it } from "vitest";
-import { distanceM, locationOf, type Point } from "../src";
+import { distanceM, isStalePosition, locationOf, type Point } from "../src";
 
 const WGS84 = { radius: 6_378_137, flattening: 1 / 298.257223563 };
 const RADIAN = 180 / Math.PI;
@@ -33,4 +33,10 @@ it("takes the short way across the date line", () => {
 it("takes 0,0 for missing, but not the equator", () => {
   expect(locationOf({ lat: 0, lng: 0 })).toBeNull();
   expect(locationOf({ lat: 0, lng: -78.5 })).toEqual({ lat: 0, lng: -78.5 });
+});
+
+it("a position is stale once it is more than 15 minutes old", () => {
+  const at = "2027-01-06T09:00:00.000Z";
+  expect(isStalePosition(at, Date.parse("2027-01-06T09:15:00Z"))).toBe(false);
+  expect(isStalePosition(at, Date.parse("2027-01-06T09:15:01Z"))).toBe(true);
 });

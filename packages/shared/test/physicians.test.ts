@@ -1,5 +1,13 @@
 import { describe, expect, it } from "vitest";
-import { isVisitable, matchesSearch, newPhysician, permittedEdit, physicianPayload, reviewedPhysician } from "../src";
+import {
+  changedFields,
+  isVisitable,
+  matchesSearch,
+  newPhysician,
+  permittedEdit,
+  physicianPayload,
+  reviewedPhysician,
+} from "../src";
 import { id, OFFICE, START } from "./samples";
 
 const payload = (fields: object) => physicianPayload.parse({ updatedAt: START, ...fields });
@@ -34,4 +42,11 @@ describe("physicians", () => {
     expect(matchesSearch("José Peña, Bogotá", "BOGOTA pena")).toBe(true);
     expect(matchesSearch("José Peña, Bogotá", "pena cali")).toBe(false);
   });
+});
+
+it("an edit carries only what changed, with coordinates as a pair", () => {
+  const before = { phone: "1", city: "Cali", lat: 3, lng: -76 };
+  expect(changedFields(before, before)).toEqual({});
+  expect(changedFields(before, { ...before, phone: "" })).toEqual({ phone: "" });
+  expect(changedFields(before, { ...before, lng: -75 })).toEqual({ lat: 3, lng: -75 });
 });

@@ -10,7 +10,7 @@ const HASHED_FILE = /^\/(_expo\/static|assets)\/.*[0-9a-f]{32}/;
 const firstSegment = (path: string): string | undefined => path.split("/")[1];
 
 function pageHeaders(mapTileUrl: string | undefined): MiddlewareHandler {
-  const images = [SELF, "data:", "blob:", ...(mapTileUrl ? [new URL(mapTileUrl).origin] : [])];
+  const sources = [SELF, "data:", "blob:", ...(mapTileUrl ? [new URL(mapTileUrl).origin] : [])];
   return secureHeaders({
     contentSecurityPolicy: {
       defaultSrc: [SELF],
@@ -18,9 +18,9 @@ function pageHeaders(mapTileUrl: string | undefined): MiddlewareHandler {
       scriptSrc: [SELF, "'wasm-unsafe-eval'"],
       // react-native-web writes its styles into the page.
       styleSrc: [SELF, "'unsafe-inline'"],
-      imgSrc: images,
-      // 'self' covers the socket too. Files that the user picks are read back from these two schemes.
-      connectSrc: [SELF, "data:", "blob:"],
+      imgSrc: sources,
+      // 'self' covers the socket too. Picked files are read back from data: and blob:, and expired tiles from the cache.
+      connectSrc: sources,
       objectSrc: ["'none'"],
       baseUri: ["'none'"],
       formAction: [SELF],

@@ -30,12 +30,16 @@ function improved(progress: Progress, next: Fix): Progress {
   return holds ? progress : { fix: next, slow: progress.slow };
 }
 
-/** Looks for the device's position for as long as its component is mounted. `FixStatus` shows how that is going. */
-export function useFixSearch(): FixSearch {
-  const [attempt, setAttempt] = useState({ ask: true });
+/**
+ * Looks for the device's position for as long as its component is mounted. `FixStatus` shows how that is going.
+ * With `ask: false` the system prompts for permission only on `retry`.
+ */
+export function useFixSearch({ ask = true, paused = false } = {}): FixSearch {
+  const [attempt, setAttempt] = useState({ ask });
   const [progress, setProgress] = useState<Progress>({});
 
   useEffect(() => {
+    if (paused) return;
     const stop = new AbortController();
     location.watch(
       {
@@ -50,7 +54,7 @@ export function useFixSearch(): FixSearch {
       stop.abort();
       clearTimeout(patience);
     };
-  }, [attempt]);
+  }, [attempt, paused]);
 
   const restart = useCallback((ask: boolean) => {
     setProgress({});

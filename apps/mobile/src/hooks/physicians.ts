@@ -1,8 +1,10 @@
 import { type PhysicianSearch, searchPhysicians } from "@fieldvisit/device";
-import type { Physician } from "@fieldvisit/shared";
+import type { PayloadInput, Physician } from "@fieldvisit/shared";
 import { hashKey, type UseQueryResult } from "@tanstack/react-query";
 import { useState } from "react";
-import { useDeviceSearch } from "./device";
+import { useTranslation } from "react-i18next";
+import { toast } from "@/components/ui";
+import { useDevice, useDeviceSearch } from "./device";
 
 const PAGE = 40;
 
@@ -21,4 +23,14 @@ export function usePhysicianPages(filter: PhysicianFilter): {
     if (query.data?.length === limit) setGrown({ key, limit: limit * 2 });
   };
   return { query, more };
+}
+
+/** Queues a decision on a pending physician, and says so. */
+export function useReview(): (physician: Physician, review: PayloadInput<"physicianReview">) => Promise<void> {
+  const { t } = useTranslation();
+  const { queue } = useDevice();
+  return async ({ id, name }, review) => {
+    await queue.save("physicianReview", id, review);
+    toast(t(`physicians.approvals.done.${review.decision}`, { name }));
+  };
 }

@@ -2,6 +2,9 @@ import type { Role } from "@fieldvisit/shared";
 import type { NativeStackNavigationOptions } from "@react-navigation/native-stack";
 import type { ComponentType } from "react";
 import { ChangePasswordScreen } from "@/screens/common/ChangePasswordScreen";
+import { PhysicianFormScreen } from "@/screens/common/PhysicianFormScreen";
+import { PhysicianScreen } from "@/screens/common/PhysicianScreen";
+import { RouteMapScreen } from "@/screens/rep/RouteMapScreen";
 import { PromotionScreen } from "@/screens/common/PromotionScreen";
 import { VisitDetailScreen } from "@/screens/common/VisitDetailScreen";
 import { LogEntryScreen } from "@/screens/rep/LogEntryScreen";
@@ -38,6 +41,9 @@ export const PUSHED_SCREENS: { [Name in keyof PushedParams]: PushedScreen<Name> 
   LogEntry: { screen: () => LogEntryScreen, roles: ["rep"] },
 
   // Physicians, route map and log
+  Physician: { screen: () => PhysicianScreen },
+  PhysicianForm: { screen: () => PhysicianFormScreen },
+  RouteMap: { screen: () => RouteMapScreen, roles: ["rep"] },
 
   // Messages and location
 

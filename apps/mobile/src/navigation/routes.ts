@@ -41,6 +41,9 @@ export type PushedParams = {
   LogEntry: { entryId: string } | undefined;
 
   // Physicians, route map and log
+  Physician: { physicianId: string };
+  PhysicianForm: { physicianId?: string } | undefined;
+  RouteMap: { day: string };
 
   // Messages and location
 

@@ -1,4 +1,4 @@
-import type { Query } from "@fieldvisit/device";
+import { pendingPhysicianCount, type Query } from "@fieldvisit/device";
 import type { Role } from "@fieldvisit/shared";
 import type { LucideIcon } from "lucide-react-native";
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
@@ -6,14 +6,20 @@ import Megaphone from "lucide-react-native/icons/megaphone";
 import NotebookPen from "lucide-react-native/icons/notebook-pen";
 import Package from "lucide-react-native/icons/package";
 import CalendarCheck from "lucide-react-native/icons/calendar-check";
+import MapPinned from "lucide-react-native/icons/map-pinned";
 import Settings from "lucide-react-native/icons/settings";
+import Stethoscope from "lucide-react-native/icons/stethoscope";
+import UserCheck from "lucide-react-native/icons/user-check";
 import type { ComponentType } from "react";
 import { IntegrationScreen } from "@/screens/admin/IntegrationScreen";
+import { PhysiciansScreen } from "@/screens/common/PhysiciansScreen";
 import { SettingsScreen } from "@/screens/common/SettingsScreen";
 import { InventoryScreen } from "@/screens/rep/InventoryScreen";
 import { LogScreen } from "@/screens/rep/LogScreen";
 import { PromotionsScreen } from "@/screens/rep/PromotionsScreen";
 import { TodayScreen } from "@/screens/rep/TodayScreen";
+import { ApprovalsScreen } from "@/screens/supervisor/ApprovalsScreen";
+import { TeamScreen } from "@/screens/supervisor/TeamScreen";
 import type { SectionName } from "./routes";
 
 interface Section {
@@ -31,10 +37,13 @@ export const SECTIONS: Partial<Record<SectionName, Section>> = {
   Inventory: { icon: Package, screen: () => InventoryScreen },
   Promotions: { icon: Megaphone, screen: () => PromotionsScreen },
   Log: { icon: NotebookPen, screen: () => LogScreen },
+  Physicians: { icon: Stethoscope, screen: () => PhysiciansScreen },
 
   // Messages
 
   // Supervisor
+  Team: { icon: MapPinned, screen: () => TeamScreen },
+  Approvals: { icon: UserCheck, screen: () => ApprovalsScreen, count: pendingPhysicianCount },
 
   // Administrator
   Integration: { icon: ArrowLeftRight, screen: () => IntegrationScreen },

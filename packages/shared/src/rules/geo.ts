@@ -25,3 +25,8 @@ export function locationOf(place: { lat?: number | null; lng?: number | null } |
   const { lat, lng } = place ?? {};
   return lat == null || lng == null || (lat === 0 && lng === 0) ? null : { lat, lng };
 }
+
+export const STALE_POSITION_MS = 15 * 60_000;
+
+/** Whether a representative's last position is too old to say where they are. */
+export const isStalePosition = (at: string, now: number): boolean => now - Date.parse(at) > STALE_POSITION_MS;

@@ -2,7 +2,8 @@ import type { Role } from "../schemas/fields";
 import { type Payload, physicianFields, type PhysicianFields } from "../schemas/payloads";
 import type { Physician, User } from "../schemas/records";
 import { Refusal } from "../wire/errors";
-import { locationOf } from "./geo";
+import { distanceM, locationOf } from "./geo";
+import { fold, withoutTitle } from "./search";
 
 export type PhysicianEdit = Partial<Pick<Physician, keyof PhysicianFields>>;
 
@@ -59,6 +60,33 @@ export function permittedEdit(physician: Physician, role: Role, payload: Payload
     throw new Refusal("location_already_set", "This physician already has a location. Ask your supervisor to move it");
   }
   return edit;
+}
+
+/** What an edit must carry: only what differs, so that it undoes nobody else's. Coordinates go as a pair. */
+export function changedFields(before: PhysicianEdit, after: PhysicianEdit): PhysicianEdit {
+  const differs = (field: keyof PhysicianEdit): boolean => field in after && after[field] !== before[field];
+  const moved = differs("lat") || differs("lng");
+  const changed = FIELDS.filter((field) => (field === "lat" || field === "lng" ? moved : differs(field)));
+  return Object.fromEntries(changed.map((field) => [field, after[field]]));
+}
+
+/** The words of a name that tell people apart: no title, initials or particles. */
+export const nameWords = (name: string): string[] => [...new Set(fold(withoutTitle(name)).match(/\p{L}{3,}/gu))];
+
+/** The end of a number, which is the same with or without its country and trunk codes. Empty if it is too short to tell. */
+export const phoneKey = (phone: string): string => /\d{7}$/.exec(phone.replace(/\D/g, ""))?.[0] ?? "";
+
+const SAME_BUILDING_M = 150;
+
+/** Higher for two records that are more likely one person, and 0 unless they share a phone or two words of a name. */
+export function likeness(one: Physician, other: Physician): number {
+  const [words, otherWords] = [nameWords(one.name), nameWords(other.name)];
+  const shared = words.filter((word) => otherWords.includes(word)).length;
+  const samePhone = phoneKey(one.phone) !== "" && phoneKey(one.phone) === phoneKey(other.phone);
+  if (!samePhone && shared < (words.length > 1 ? 2 : 1)) return 0;
+  const [here, there] = [locationOf(one), locationOf(other)];
+  const nearby = here !== null && there !== null && distanceM(here, there) <= SAME_BUILDING_M;
+  return 2 * shared + 3 * Number(samePhone) + Number(nearby) + Number(fold(one.specialty) === fold(other.specialty));
 }
 
 export function reviewedPhysician(physician: Physician, review: Payload<"physicianReview">): Physician {

@@ -33,6 +33,9 @@ export const physicianReviewPayload = z
     error: "Choose the physician to merge into",
   });
 
+/** Our own screens ask for a reason, though the op does not. */
+export const rejectionForm = z.object({ reason: field.requiredLine(1000, "Give a reason") });
+
 const repId = z.guid("Choose a representative").toLowerCase();
 
 export const routePayload = z.object({ repId, date: field.day, physicianIds: field.idList });

@@ -25,6 +25,8 @@ interface ScreenProps {
   footer?: ReactNode;
   /** False for content that fills the screen, with no margins, and scrolls itself: a `List`, a map. */
   scroll?: boolean;
+  /** Widens the column, for a map with a list beside it. */
+  spacious?: boolean;
   children?: ReactNode;
   testID?: string;
 }
@@ -49,6 +51,7 @@ export function Screen({
   toolbar,
   footer,
   scroll = true,
+  spacious,
   children,
   testID,
 }: ScreenProps): ReactNode {
@@ -61,6 +64,7 @@ export function Screen({
   const aboveTabBar = use(BottomTabBarHeightContext) !== undefined && !wide;
   const bottom = aboveTabBar ? 0 : insets.bottom;
   const back = onBack === undefined ? stackBack : onBack;
+  const column = [styles.column, spacious && styles.spacious];
 
   return (
     // Padding on Android too: an edge-to-edge window is not resized for the keyboard.
@@ -78,7 +82,7 @@ export function Screen({
         ]}
       >
         {title !== undefined && (
-          <Inline gap="md" style={[styles.column, styles.header]}>
+          <Inline gap="md" style={[column, styles.header]}>
             {back && <IconButton icon={ChevronLeft} label={t("common.back")} onPress={back} />}
             <View style={[styles.titles, { flexBasis }]}>
               <Text variant={back ? "title" : "headline"} role="heading" aria-level={1} numberOfLines={2}>
@@ -93,16 +97,16 @@ export function Screen({
             {!!actions && <Inline style={styles.actions}>{actions}</Inline>}
           </Inline>
         )}
-        {!!toolbar && <View style={[styles.column, styles.bar]}>{toolbar}</View>}
+        {!!toolbar && <View style={[column, styles.bar]}>{toolbar}</View>}
         {scroll ? (
-          <FormScroll style={styles.fill} contentContainerStyle={[styles.column, styles.content]}>
+          <FormScroll style={styles.fill} contentContainerStyle={[column, styles.content]}>
             {children}
           </FormScroll>
         ) : (
-          <View style={[styles.column, styles.fill]}>{children}</View>
+          <View style={[column, styles.fill]}>{children}</View>
         )}
-        <View style={[styles.column, styles.accessory]}>{use(ScreenAccessory)}</View>
-        {!!footer && <View style={[styles.column, styles.bar, styles.footer]}>{footer}</View>}
+        <View style={[column, styles.accessory]}>{use(ScreenAccessory)}</View>
+        {!!footer && <View style={[column, styles.bar, styles.footer]}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>
   );
@@ -112,6 +116,7 @@ const useStyles = makeStyles(({ colors }) => ({
   ground: { flex: 1, backgroundColor: colors.ground },
   fill: { flex: 1 },
   column: { width: "100%", maxWidth: layout.column + 2 * space.lg, alignSelf: "center" },
+  spacious: { maxWidth: 2 * layout.column },
   header: { minHeight: 68, alignContent: "center", paddingHorizontal: space.lg, paddingVertical: space.md },
   titles: { flexGrow: 1, flexShrink: 1 },
   actions: { maxWidth: "100%" },

@@ -8,6 +8,7 @@ export { inventory } from "./inventory";
 export { kit } from "./kit";
 export { log } from "./log";
 export { lots } from "./lots";
+export { map } from "./map";
 export { physicians } from "./physicians";
 export { promotions } from "./promotions";
 export { sections } from "./sections";

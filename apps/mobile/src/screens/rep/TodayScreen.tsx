@@ -14,6 +14,7 @@ import { QueryView, Screen, Section } from "@/components/ui";
 import { useDeviceSearch } from "@/hooks/device";
 import { useToday } from "@/hooks/time";
 import { formatDay } from "@/i18n";
+import { useAppNavigation } from "@/navigation/routes";
 
 interface Agenda {
   day: string;
@@ -31,6 +32,7 @@ async function agendaOn(db: Reader, day: string): Promise<Agenda> {
 
 export function TodayScreen(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const today = useToday();
   const [offset, setOffset] = useState(0);
   const wanted = shiftDay(today, offset);
@@ -63,6 +65,7 @@ export function TodayScreen(): ReactNode {
                   <Section
                     title={t("today.route")}
                     note={t("today.routeTally", { done: completedCount(plan.stops), total: plan.stops.length })}
+                    action={{ label: t("map.route.title"), onPress: () => navigation.navigate("RouteMap", { day }) }}
                   />
                 )}
               </>

@@ -1,0 +1,120 @@
+import "leaflet/dist/leaflet.css";
+import "./map.css";
+import { control, latLngBounds, type Map as LeafletView, map as createMap, polyline } from "leaflet";
+import Minus from "lucide-react-native/icons/minus";
+import Plus from "lucide-react-native/icons/plus";
+import { type CSSProperties, type ReactNode, type RefObject, useEffect, useEffectEvent, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { IconButton, Stack, Touchable } from "@/components/ui";
+import { space, useTheme } from "@/theme";
+import { PinFace, PositionDot } from "../PinFace";
+import { type CanvasProps, framing } from "../pins";
+import { CachedTiles } from "./CachedTiles";
+import { Placed } from "./Placed";
+
+const CLOSEST_FRAME_ZOOM = 16;
+const ON_TOP = 1000;
+
+function useLeaflet(): { ground: RefObject<HTMLDivElement | null>; map: LeafletView | null } {
+  const ground = useRef<HTMLDivElement>(null);
+  const [map, setMap] = useState<LeafletView | null>(null);
+  useEffect(() => {
+    if (!ground.current) return;
+    // Leaflet throws if a map is removed while a zoom is animated.
+    const created = createMap(ground.current, {
+      zoomControl: false,
+      attributionControl: false,
+      zoomAnimation: false,
+      trackResize: false,
+      maxZoom: 18,
+    });
+    control.scale({ imperial: false }).addTo(created);
+    setMap(created);
+    return () => void created.remove();
+  }, []);
+  return { ground, map };
+}
+
+/** Frames the pins when they change, or as soon afterwards as the map has a size: a covered screen has none. */
+function useFraming(map: LeafletView | null, props: CanvasProps): void {
+  const { points, key } = framing(props);
+  const frame = useEffectEvent(() =>
+    map?.fitBounds(latLngBounds(points), {
+      paddingTopLeft: [32, 32],
+      paddingBottomRight: [76, 44],
+      maxZoom: CLOSEST_FRAME_ZOOM,
+      animate: false,
+    }),
+  );
+  useEffect(() => {
+    if (!map) return;
+    let framed = false;
+    const observer = new ResizeObserver(() => {
+      if (map.getContainer().clientHeight === 0) return;
+      map.invalidateSize();
+      if (!framed) frame();
+      framed = true;
+    });
+    observer.observe(map.getContainer());
+    return () => observer.disconnect();
+  }, [map, key]);
+}
+
+function useTiles(map: LeafletView | null, { tileUrl, online, onBlank }: CanvasProps): void {
+  const everDrawn = useRef(false);
+  useEffect(() => {
+    if (!map || !tileUrl) return;
+    // A new layer for each change of connection, which fills the gaps left while offline.
+    const layer = new CachedTiles(tileUrl)
+      .on("tileload", () => (everDrawn.current = true))
+      .on("load", () => !online && !everDrawn.current && onBlank())
+      .addTo(map);
+    return () => void layer.off("load").remove();
+  }, [map, tileUrl, online, onBlank]);
+}
+
+export function LeafletMap(props: CanvasProps): ReactNode {
+  const { label, pins, joined, position, focus } = props;
+  const { t } = useTranslation();
+  const { colors, tones } = useTheme();
+  const { ground, map } = useLeaflet();
+  useFraming(map, props);
+  useTiles(map, props);
+
+  const color = tones.primary.ink;
+  useEffect(() => {
+    if (!map || !joined) return;
+    const path = pins.map((pin) => pin.point);
+    const line = polyline(path, { color, weight: 2, dashArray: "2 6", interactive: false }).addTo(map);
+    return () => void line.remove();
+  }, [map, joined, pins, color]);
+
+  const inks = { "--map-ink": colors.muted, "--map-paper": colors.card, zIndex: 0 } as CSSProperties;
+  return (
+    <>
+      <div ref={ground} role="region" aria-label={label} className="map-ground" style={inks} />
+      {map && position && (
+        <Placed map={map} point={position} tooltip={t("map.you")} lift={-ON_TOP}>
+          <div role="img" aria-label={t("map.you")}>
+            <PositionDot />
+          </div>
+        </Placed>
+      )}
+      {map &&
+        pins.map((pin) => (
+          <Placed key={pin.id} map={map} point={pin.point} tooltip={pin.label} lift={pin.id === focus ? ON_TOP : 0}>
+            <Touchable label={pin.label} onPress={pin.onPress}>
+              <PinFace {...pin} />
+            </Touchable>
+          </Placed>
+        ))}
+      <Stack gap="xs" style={styles.zoom}>
+        <IconButton icon={Plus} label={t("map.zoomIn")} onPress={() => map?.zoomIn()} />
+        <IconButton icon={Minus} label={t("map.zoomOut")} onPress={() => map?.zoomOut()} />
+      </Stack>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ zoom: { position: "absolute", top: space.sm, right: space.sm } });

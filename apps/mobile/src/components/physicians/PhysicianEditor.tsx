@@ -1,0 +1,103 @@
+import { locationOf, type Physician, REP_EDITABLE_FIELDS } from "@fieldvisit/shared";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Button, Card, confirm, FormText, Notice, Screen, toast, useLeaveGuard } from "@/components/ui";
+import { useCommand } from "@/hooks/command";
+import { useDevice, useMe } from "@/hooks/device";
+import { usePhysicianForm } from "@/hooks/physicianForm";
+import { useAppNavigation } from "@/navigation/routes";
+import { LocationField } from "./LocationField";
+import { SpecialtyField } from "./SpecialtyField";
+
+const KEYBOARDS = {
+  institution: { autoCapitalize: "words" },
+  phone: { inputMode: "tel" },
+  address: { autoCapitalize: "words" },
+  city: { autoCapitalize: "words" },
+  officeHours: {},
+  externalId: { autoCapitalize: "none", autoCorrect: false },
+} as const;
+
+/** The whole screen that adds a physician or, given `stored`, edits one. */
+export function PhysicianEditor({ stored }: { stored?: Physician }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const device = useDevice();
+  const { role } = useMe();
+  const [physicianId] = useState(() => stored?.id ?? device.newId());
+  const form = usePhysicianForm(stored);
+  const { control } = form;
+  const { isDirty, dirtyFields } = form.formState;
+  const isRep = role === "rep";
+  const contactOnly = isRep && stored !== undefined;
+  const [locating, setLocating] = useState(isRep && !stored);
+  // A position that arrived by itself is nothing to ask about on leaving.
+  const typed = Object.keys(dirtyFields).some((name) => !isRep || stored || !["lat", "lng"].includes(name));
+  const allowLeaving = useLeaveGuard(typed);
+
+  const submit = form.handleSubmit(async (payload) => {
+    const agreed =
+      !locating ||
+      (await confirm({
+        title: t("physicians.location.saveWithout"),
+        message: t("physicians.location.saveWithoutHint"),
+        confirmLabel: t("physicians.location.saveAnyway"),
+      }));
+    if (!agreed) return;
+    if (!stored || isDirty) await device.queue.save("physician", physicianId, payload);
+    allowLeaving();
+    toast(t(stored ? "common.saved" : isRep ? "physicians.form.addedPending" : "physicians.form.added"));
+    if (stored) navigation.goBack();
+    else navigation.replace("Physician", { physicianId });
+  });
+  const save = useCommand(() => submit(), { toastErrors: false });
+
+  const text = (name: keyof typeof KEYBOARDS): ReactNode => (
+    <FormText
+      key={name}
+      control={control}
+      name={name}
+      label={t(`physicians.fields.${name}`)}
+      autoComplete="off"
+      {...KEYBOARDS[name]}
+    />
+  );
+  return (
+    <Screen
+      title={t(stored ? "physicians.edit" : "physicians.add")}
+      subtitle={stored?.name}
+      footer={
+        <>
+          {!!save.error && <Notice tone="danger" message={save.error} />}
+          <Button large label={t("common.save")} busy={save.busy} onPress={save.run} />
+        </>
+      }
+    >
+      {contactOnly ? (
+        <Notice message={t("physicians.form.fixedFields")} />
+      ) : (
+        <Card>
+          <FormText
+            control={control}
+            name="name"
+            label={t("physicians.fields.name")}
+            autoCapitalize="words"
+            autoComplete="off"
+            autoCorrect={false}
+          />
+          <SpecialtyField form={form} />
+          {text("institution")}
+          {role === "admin" && text("externalId")}
+        </Card>
+      )}
+      <Card>{REP_EDITABLE_FIELDS.map(text)}</Card>
+      <LocationField
+        form={form}
+        typable={!isRep}
+        locked={isRep && locationOf(stored) !== null && !dirtyFields.lat}
+        locating={locating}
+        onLocating={setLocating}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,56 @@
+import type { Physician } from "@fieldvisit/shared";
+import UserCheck from "lucide-react-native/icons/user-check";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ApprovalCard } from "@/components/approvals/ApprovalCard";
+import { MergeSheet } from "@/components/approvals/MergeSheet";
+import { RejectSheet } from "@/components/approvals/RejectSheet";
+import { ConnectionBadge } from "@/components/sync/ConnectionBadge";
+import { EmptyState, List, QueryView, Screen } from "@/components/ui";
+import { useCommand } from "@/hooks/command";
+import { usePhysicianPages, useReview } from "@/hooks/physicians";
+import { useUsers } from "@/hooks/users";
+
+export function ApprovalsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const users = useUsers();
+  const { query, more } = usePhysicianPages({ statuses: ["pending"] });
+  const review = useCommand(useReview());
+  const [deciding, setDeciding] = useState<{ reject?: Physician; merge?: Physician }>({});
+  const close = (): void => setDeciding({});
+  return (
+    <Screen scroll={false} title={t("sections.Approvals")} actions={<ConnectionBadge />}>
+      <QueryView
+        inset
+        query={query}
+        empty={
+          <EmptyState
+            icon={UserCheck}
+            tone="success"
+            title={t("physicians.approvals.none")}
+            message={t("physicians.approvals.noneHint")}
+          />
+        }
+      >
+        {(physicians) => (
+          <List
+            data={physicians}
+            keyExtractor={({ id }) => id}
+            onEndReached={more}
+            renderItem={({ item }) => (
+              <ApprovalCard
+                physician={item}
+                addedBy={users.get(item.createdBy)?.name}
+                onApprove={() => review.run(item, { decision: "approve" })}
+                onReject={() => setDeciding({ reject: item })}
+                onMerge={() => setDeciding({ merge: item })}
+              />
+            )}
+          />
+        )}
+      </QueryView>
+      {deciding.reject && <RejectSheet physician={deciding.reject} onClose={close} />}
+      {deciding.merge && <MergeSheet duplicate={deciding.merge} onClose={close} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import { STALE_POSITION_MS } from "@fieldvisit/shared";
+import Users from "lucide-react-native/icons/users";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { PinMap } from "@/components/map/PinMap";
+import { ConnectionBadge } from "@/components/sync/ConnectionBadge";
+import { memberPin, MemberRow } from "@/components/team/MemberRow";
+import { Button, EmptyState, List, Notice, QueryView, Screen } from "@/components/ui";
+import { useTeamPositions } from "@/hooks/teamPositions";
+import { describeError } from "@/i18n";
+
+export function TeamScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { team, members, positions, now } = useTeamPositions();
+  const [focus, setFocus] = useState<string>();
+  const summary = t("map.team.summary", {
+    recent: members.filter((member) => member.recent).length,
+    count: members.length,
+    minutes: STALE_POSITION_MS / 60_000,
+  });
+  const failure = positions.error && (
+    <Notice
+      tone="warning"
+      title={t("map.team.failed")}
+      message={describeError(positions.error)}
+      action={{ label: t("common.retry"), onPress: () => void positions.refetch() }}
+    />
+  );
+  const showAll = focus && <Button variant="soft" label={t("map.team.showAll")} onPress={() => setFocus(undefined)} />;
+  return (
+    <Screen
+      spacious
+      scroll={false}
+      title={t("sections.Team")}
+      subtitle={positions.data && members.length > 0 ? summary : undefined}
+      actions={<ConnectionBadge />}
+    >
+      <QueryView
+        inset
+        query={team}
+        empty={<EmptyState icon={Users} title={t("map.team.none")} message={t("map.team.noneHint")} />}
+      >
+        {() => (
+          <PinMap
+            label={t("map.team.label")}
+            focus={focus}
+            pins={members.flatMap((member) => memberPin(member, now, () => setFocus(member.rep.id)))}
+          >
+            <List
+              data={members}
+              keyExtractor={({ rep }) => rep.id}
+              ListHeaderComponent={
+                failure || showAll ? (
+                  <>
+                    {failure}
+                    {showAll}
+                  </>
+                ) : undefined
+              }
+              renderItem={({ item }) => (
+                <MemberRow
+                  member={item}
+                  now={now}
+                  focused={item.rep.id === focus}
+                  onPress={() => setFocus(item.rep.id)}
+                />
+              )}
+            />
+          </PinMap>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,15 @@
+import { fold, type User } from "@fieldvisit/shared";
+import type { Reader } from "../store/Reader";
+
+/** Everyone on the device, in order of name. */
+export async function knownUsers(db: Reader): Promise<User[]> {
+  const users = await db.list("users");
+  return users.sort((a, b) => fold(a.name).localeCompare(fold(b.name)));
+}
+
+/** A supervisor's team, or every representative for an administrator. The device also holds people who are only correspondents. */
+export async function activeReps(db: Reader): Promise<User[]> {
+  const { id, role } = await db.me();
+  const reps = (await knownUsers(db)).filter((user) => user.role === "rep" && user.active);
+  return role === "admin" ? reps : reps.filter((rep) => rep.supervisorId === id);
+}
