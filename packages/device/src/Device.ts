@@ -26,6 +26,7 @@ export class Device implements VisitTools {
   readonly sync: SyncLoop;
   readonly queue: Queue;
   readonly visit: OpenVisit;
+  private readonly closers: (() => Promise<void>)[] = [];
 
   /** Needs no connection. Call `sync.start()` to begin syncing. */
   static async open({ sql, api, newId }: DeviceOptions): Promise<Device> {
@@ -63,7 +64,13 @@ export class Device implements VisitTools {
     return serverTime ? later(localDate, dayOf(serverTime)) : localDate;
   }
 
+  /** For what runs beside the device and must end with it. The store is still open when `closer` runs. */
+  onClose(closer: () => Promise<void>): void {
+    this.closers.push(closer);
+  }
+
   async close(): Promise<void> {
+    await Promise.all(this.closers.splice(0).map((closer) => closer()));
     await this.sync.stop();
     await this.store.close();
   }

@@ -3,9 +3,20 @@ export { bytes, jsonAs, noContent, type RequestOptions, type Server } from "./ap
 export { RequestError } from "./api/RequestError";
 export { Device, type Query } from "./Device";
 export { type MaterialCopy, Materials } from "./materials/Materials";
+export { announceNewMessages, type IncomingMessage } from "./live/announce";
+export { LiveLink, type OpenSocket } from "./live/LiveLink";
+export {
+  acknowledgeSharing,
+  isSharingExplained,
+  LocationSharing,
+  type Locator,
+  LOOK_EVERY_MS,
+  type SharingState,
+} from "./live/LocationSharing";
 export * from "./ports";
 export * from "./queries/day";
 export * from "./queries/liveVisit";
+export * from "./queries/messages";
 export * from "./queries/physicians";
 export * from "./queries/inventory";
 export * from "./queries/log";

@@ -82,11 +82,15 @@ export const viewerOfSession = (
 ): Promise<Viewer | undefined> =>
   loadViewer(database.db, userId, sql`exists (select from ${refreshTokens} where session_id = ${sessionId})`);
 
+export interface Bearer {
+  viewer: Viewer;
+  sessionId: string;
+  /** When the token lapses, in epoch milliseconds. */
+  expiresAt: number;
+}
+
 /** Who holds this access token. Throws a 401 if nobody does. */
-export async function authenticate(
-  services: Services,
-  accessToken: string,
-): Promise<{ viewer: Viewer; sessionId: string }> {
+export async function authenticate(services: Services, accessToken: string): Promise<Bearer> {
   const secret = await tokenSecret(services.database);
   // The expiry is checked below, against the server's own clock.
   const verified = await verify(accessToken, secret, { alg: "HS256", exp: false }).catch(() => undefined);
@@ -94,5 +98,5 @@ export async function authenticate(
   if (!claims || claims.exp * 1000 <= services.now().getTime()) throw signInAgain();
   const viewer = await viewerOfSession(services, claims.sub, claims.sid);
   if (!viewer) throw signInAgain();
-  return { viewer, sessionId: claims.sid };
+  return { viewer, sessionId: claims.sid, expiresAt: claims.exp * 1000 };
 }

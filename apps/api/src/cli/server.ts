@@ -4,6 +4,7 @@ import { createAdaptorServer } from "@hono/node-server";
 import type { Logger } from "pino";
 import { createApp } from "../app";
 import type { Services } from "../lib/services";
+import { startRealtime } from "../realtime";
 import { repeat, sweep } from "./housekeeping";
 import { drain, listen, stopSignal } from "./listen";
 import { createLog, logRequest } from "./log";
@@ -34,11 +35,13 @@ export async function runServer(
   await withDatabase(
     storage,
     async (database) => {
-      const services: Services = { database, now: () => new Date(), trustedProxies };
+      const realtime = await startRealtime({ database, now: () => new Date(), trustedProxies }, onError);
+      const { services } = realtime;
       const { announce, chore } = await prepare(services, log);
       const api = createApp(services, { mapTileUrl, onError });
       const server = createAdaptorServer({ fetch: withBrowserApp(api, BROWSER_APP, mapTileUrl) }) as Server;
       server.prependListener("request", (request, response) => logRequest(log, request, response));
+      realtime.attach(server);
 
       const address = await listen(server, settings);
       const stopped = stopSignal();
@@ -47,7 +50,8 @@ export async function runServer(
       announce(address);
 
       log.info({ signal: await stopped }, "Stopping");
-      await Promise.all([drain(server), ...stops.map((stop) => stop())]);
+      await Promise.all([realtime.closeSockets(), drain(server), ...stops.map((stop) => stop())]);
+      await realtime.close();
     },
     onError,
   );

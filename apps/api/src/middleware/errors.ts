@@ -17,11 +17,13 @@ export function toApiError(error: unknown): ApiError {
   return new ApiError(500, "internal", "The server failed. Try again, and tell your administrator if it persists");
 }
 
+/** Drizzle's wrapper quotes the query's parameters, which are users' data. */
+export const loggable = (error: unknown): unknown => (error instanceof DrizzleQueryError ? error.cause : error);
+
 export function answerErrors(report: (error: unknown) => void): ErrorHandler {
   return (error, context) => {
     const { status, code, message } = toApiError(error);
-    // Drizzle's wrapper quotes the query's parameters, which are users' data.
-    if (status >= 500) report(error instanceof DrizzleQueryError ? error.cause : error);
+    if (status >= 500) report(loggable(error));
     return context.json({ error: { code, message } }, status);
   };
 }

@@ -1,18 +1,11 @@
 import { messages } from "@fieldvisit/db";
-import { earlier, Refusal, type User } from "@fieldvisit/shared";
+import { earlier, mayMessage, Refusal, type User } from "@fieldvisit/shared";
 import { sql } from "drizzle-orm";
 import { pairKey, type Store } from "../store/store";
 import type { Handler } from "./handler";
 
 const hasWritten = (store: Store, from: User, to: User): boolean =>
   store.messages.group(pairKey(from.id, to.id)).length > 0;
-
-const mayWrite = (store: Store, from: User, to: User): boolean =>
-  from.id !== to.id &&
-  (from.role === "admin" ||
-    from.supervisorId === to.id ||
-    to.supervisorId === from.id ||
-    (to.role === "admin" && hasWritten(store, to, from)));
 
 export const message: Handler<"message"> = {
   may: () => true,
@@ -34,7 +27,7 @@ export const message: Handler<"message"> = {
     if (existing?.fromUserId === viewer.id) return;
     if (existing) throw new Refusal("forbidden", "That message belongs to someone else");
     const [sender, recipient] = [store.users.get(viewer.id), store.users.get(payload.toUserId)];
-    if (!sender || !recipient || !mayWrite(store, sender, recipient)) {
+    if (!sender || !recipient || !mayMessage(sender, recipient, hasWritten(store, recipient, sender))) {
       throw new Refusal("forbidden", "You can message your supervisor or your team, or reply to an administrator");
     }
     if (!hasWritten(store, sender, recipient) && !hasWritten(store, recipient, sender)) {

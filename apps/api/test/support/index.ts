@@ -2,3 +2,4 @@ export { deleteOp, type Held, jsonInit, okJson, type OpDraft, TestUser, upsertOp
 export { openTestDatabase } from "./database";
 export { createStandIn, type Network, PASSWORD, type StandIn } from "./standIn";
 export { type Company, createCompany, line, NOW, OFFICE, TODAY } from "./company";
+export { TestSocket } from "./socket";

@@ -9,6 +9,7 @@ import { getTableName, sql } from "drizzle-orm";
 import { createUser } from "../../src/accounts/users";
 import { type AppOptions, createApp } from "../../src/app";
 import type { CommitNotice, Services } from "../../src/lib/services";
+import { type Realtime, startRealtime } from "../../src/realtime";
 import { type Call, jsonInit, okJson, TestUser } from "./client";
 import { openTestDatabase } from "./database";
 
@@ -29,13 +30,17 @@ export async function createStandIn(
   let fixedTime: Date | undefined;
   let network: Network = "online";
   let server: Server | undefined;
+  let realtime: Realtime | undefined;
   let userCount = 0;
 
   const now = () => fixedTime ?? realNow();
   const services: Services = {
     database,
     now,
-    onCommit: (notice) => void commits.push(notice),
+    onCommit(notice) {
+      commits.push(notice);
+      realtime?.services.onCommit?.(notice);
+    },
     hashCost: { memoryCost: 8, timeCost: 1 },
   };
   let app = createApp(services, options);
@@ -89,7 +94,7 @@ export async function createStandIn(
       return signIn(input.email, input.password);
     },
 
-    /** Serves on a loopback port too, and resolves to its address. */
+    /** Serves on a loopback port too, with the socket, and resolves to its address. */
     async listen(port = 0): Promise<string> {
       server = serve({
         hostname: "127.0.0.1",
@@ -101,6 +106,8 @@ export async function createStandIn(
         },
       }) as Server;
       await once(server, "listening");
+      realtime ??= await startRealtime({ database, now }, options.onError ?? console.error);
+      realtime.attach(server);
       return `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
     },
 
@@ -117,6 +124,8 @@ export async function createStandIn(
     },
 
     async close() {
+      await realtime?.closeSockets();
+      await realtime?.close();
       server?.close();
       server?.closeAllConnections();
       await database.close();

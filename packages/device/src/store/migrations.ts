@@ -50,6 +50,7 @@ const MIGRATIONS = [
     created_at TEXT AS (doc ->> 'createdAt') STORED,
     read_at TEXT AS (doc ->> 'readAt') STORED);
   CREATE INDEX messages_by_pair ON messages (from_id, to_id, created_at);
+  CREATE INDEX unread_messages ON messages (to_id, from_id, created_at) WHERE read_at IS NULL;
 
   -- The server's version of each row that an op of ours covers; no doc if the server has none.
   CREATE TABLE covered (collection TEXT, id TEXT, doc TEXT, PRIMARY KEY (collection, id));

@@ -1,4 +1,4 @@
-import { EPOCH_CHANGED } from "@fieldvisit/shared";
+import { EPOCH_CHANGED, type OpResult } from "@fieldvisit/shared";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { ApiClient } from "../api/ApiClient";
 import { REQUEST_TIMEOUT_MS, type RequestOptions } from "../api/request";
@@ -7,7 +7,7 @@ import type { Store } from "../store/Store";
 import type { Checkpoint } from "./checkpoint";
 import { postOps } from "./postOps";
 import { type PullStep, readPage, storePage } from "./pull";
-import { push } from "./push";
+import { type Outgoing, push } from "./push";
 
 export const BACK_OFF_MS = [5_000, 30_000, 120_000, 600_000] as const;
 const IDLE_PULL_MS = 300_000;
@@ -25,6 +25,8 @@ export interface SyncStatus {
 /** The one loop: it sends the queue, then pulls, and never does both at once. */
 export class SyncLoop {
   readonly status: StoreApi<SyncStatus>;
+  /** A quicker way for some batches. It resolves to null for one that must go by `POST /ops`. */
+  shortcut: ((batch: Outgoing[]) => Promise<OpResult[] | null>) | undefined;
   private automatic = false;
   private running: Promise<void> | null = null;
   private requested = false;
@@ -110,7 +112,10 @@ export class SyncLoop {
   private async send(): Promise<boolean> {
     const { epoch } = this.status.getState().checkpoint;
     try {
-      return await push(this.store, (batch) => postOps(this.api, batch, epoch, this.requestOptions()));
+      return await push(
+        this.store,
+        async (batch) => (await this.shortcut?.(batch)) ?? postOps(this.api, batch, epoch, this.requestOptions()),
+      );
     } catch (error) {
       // The pull that follows learns the new epoch, and asks for another send.
       if (error instanceof RequestError && error.code === EPOCH_CHANGED) return false;

@@ -1,0 +1,94 @@
+import { mayMessage, type Message, type User } from "@fieldvisit/shared";
+import type { Reader } from "../store/Reader";
+
+export interface Conversation {
+  userId: string;
+  user: User | undefined;
+  last: Message;
+  unread: number;
+}
+
+export async function unreadCount(db: Reader): Promise<number> {
+  const sql = "SELECT count(*) AS count FROM messages WHERE to_id = ? AND read_at IS NULL";
+  return (await db.rows<{ count: number }>(["messages"], sql, db.userId))[0]?.count ?? 0;
+}
+
+/** The most recent first. */
+export async function conversations(db: Reader): Promise<Conversation[]> {
+  // SQLite takes `doc` from the row that holds the maximum.
+  const rows = await db.rows<{ userId: string; doc: string; unread: number }>(
+    ["messages"],
+    `SELECT iif(from_id = ?, to_id, from_id) AS userId, doc, max(created_at) AS latest,
+       sum(to_id = ? AND read_at IS NULL) AS unread
+     FROM messages GROUP BY userId ORDER BY latest DESC`,
+    db.userId,
+    db.userId,
+  );
+  const users = await db.byId(
+    "users",
+    rows.map((row) => row.userId),
+  );
+  return rows.map(({ userId, doc, unread }) => ({
+    userId,
+    user: users.get(userId),
+    last: JSON.parse(doc) as Message,
+    unread,
+  }));
+}
+
+async function writableAmong(db: Reader, users: User[]): Promise<User[]> {
+  const me = await db.me();
+  const senders = await db.rows<{ id: string }>(["messages"], "SELECT DISTINCT from_id AS id FROM messages");
+  const hasWritten = new Set(senders.map(({ id }) => id));
+  return users.filter((user) => user.active && mayMessage(me, user, hasWritten.has(user.id)));
+}
+
+/** Everyone whom the signed-in user can write to, by name. */
+export const recipients = async (db: Reader): Promise<User[]> =>
+  writableAmong(db, await db.list("users", "ORDER BY doc ->> 'name' COLLATE NOCASE"));
+
+export interface ThreadMessage extends Message {
+  /** Its op, until the server has acknowledged it, and why it was refused if it was. */
+  unsent?: { opId: string; error: string | null };
+}
+
+export interface Thread {
+  user: User | undefined;
+  canWrite: boolean;
+  /** The newest `limit`, oldest first. */
+  messages: ThreadMessage[];
+  hasOlder: boolean;
+  /** The message to mark as read up to, if any is unread. */
+  lastUnreadId: string | undefined;
+}
+
+export async function threadWith(db: Reader, userId: string, limit: number): Promise<Thread> {
+  const pair = "from_id = ? AND to_id = ?";
+  const newest = "ORDER BY created_at DESC, id DESC LIMIT ?";
+  const page = await db.list(
+    "messages",
+    `WHERE ${pair} OR ${pair} ${newest}`,
+    userId,
+    db.userId,
+    db.userId,
+    userId,
+    limit + 1,
+  );
+  const [lastUnread] = await db.list("messages", `WHERE ${pair} AND read_at IS NULL ${newest}`, userId, db.userId, 1);
+  const waiting = await db.rows<{ recordId: string; opId: string; error: string | null }>(
+    ["queue"],
+    "SELECT record_id AS recordId, id AS opId, error FROM ops WHERE state = 'waiting' AND entity = 'message'",
+  );
+  const unsent = new Map(waiting.map(({ recordId, ...op }) => [recordId, op]));
+  const user = await db.get("users", userId);
+  return {
+    user,
+    canWrite: (await writableAmong(db, user ? [user] : [])).length > 0,
+    messages: page
+      .slice(0, limit)
+      .reverse()
+      .map((message) => ({ ...message, unsent: unsent.get(message.id) })),
+    hasOlder: page.length > limit,
+    lastUnreadId: lastUnread?.id,
+  };
+}
