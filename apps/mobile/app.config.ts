@@ -1,4 +1,9 @@
 import type { ExpoConfig } from "expo/config";
+import { withEntitlementsPlist } from "expo/config-plugins";
+
+const LOCATION_PURPOSE =
+  "FieldVisit records where each visit starts. It shares your position with your supervisor and administrators " +
+  "while it is open, and in the background from Start day until your working day ends.";
 
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
 
@@ -26,6 +31,22 @@ const config: ExpoConfig = {
   plugins: [
     ["react-native-maps", { androidGoogleMapsApiKey }],
     "@react-native-community/datetimepicker",
+    "expo-background-task",
+    ["expo-notifications", { color: "#0369A1" }],
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission: LOCATION_PURPOSE,
+        // Never asked for, but the App Store requires a text for each permission that a library could request.
+        locationAlwaysAndWhenInUsePermission: LOCATION_PURPOSE,
+        locationAlwaysPermission: false,
+        motionUsagePermission: "FieldVisit does not use motion data.",
+        isIosBackgroundLocationEnabled: true,
+        // A foreground service that the user starts needs no "all the time" permission.
+        isAndroidBackgroundLocationEnabled: false,
+        isAndroidForegroundServiceEnabled: true,
+      },
+    ],
     [
       "expo-splash-screen",
       {
@@ -38,4 +59,8 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// Notifications are local, so the app does not claim the push capability that their plugin adds.
+export default withEntitlementsPlist(config, (mod) => {
+  delete mod.modResults["aps-environment"];
+  return mod;
+});

@@ -17,7 +17,15 @@ export async function submitSignIn(page: Page, email: string, password: string) 
 export async function signIn(page: Page, person: Person) {
   await page.goto(person.url);
   await submitSignIn(page, person.user.email, person.password);
-  await expect(page.getByRole("tablist").first()).toBeVisible();
+  await reachHome(page);
+}
+
+/** Waits out the first sync, and acknowledges the explanation of location sharing that a representative is shown. */
+export async function reachHome(page: Page) {
+  const [tabs, acknowledge] = [page.getByRole("tablist").first(), button(page, "Continue")];
+  await expect(tabs.or(acknowledge)).toBeVisible();
+  if (await acknowledge.isVisible()) await acknowledge.click();
+  await expect(tabs).toBeVisible();
 }
 
 /** Opens a section from the tabs, or from More. */

@@ -3,6 +3,7 @@ import { addNetworkStateListener } from "expo-network";
 import { useEffect } from "react";
 import { AppState } from "react-native";
 import { useStore } from "zustand";
+import { companionsOf } from "@/background/companions";
 import { useDevice, useDeviceQuery } from "./device";
 
 export function useSyncStatus<Part>(select: (status: SyncStatus) => Part): Part {
@@ -12,11 +13,12 @@ export function useSyncStatus<Part>(select: (status: SyncStatus) => Part): Part 
 export const useIsOnline = (): boolean => useSyncStatus((status) => status.online);
 export const usePendingCount = (): number => useDeviceQuery(pendingCount).data ?? 0;
 
-/** Starts the sync loop, and wakes it on a new connection or a return to the foreground. */
+/** Starts the sync loop and its socket, and wakes the loop on a new connection or a return to the foreground. */
 export function useAutomaticSync(): void {
-  const { sync } = useDevice();
+  const device = useDevice();
   useEffect(() => {
-    sync.start();
+    const { sync } = device;
+    companionsOf(device).listen();
     const subscriptions = [
       addNetworkStateListener(({ isConnected }) => sync.setConnected(isConnected !== false)),
       AppState.addEventListener("change", (state) => state === "active" && sync.wake()),
@@ -24,5 +26,5 @@ export function useAutomaticSync(): void {
     return () => {
       for (const subscription of subscriptions) subscription.remove();
     };
-  }, [sync]);
+  }, [device]);
 }

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { TabBar, tabOptions, useTabScreenOptions } from "@/components/ui";
 import { OpenVisitBar } from "@/components/visit/OpenVisitBar";
 import { useMe } from "@/hooks/device";
+import { useNotificationTaps } from "@/hooks/messages";
 import { useIsWide } from "@/theme";
 import { menuOf, useWaitingCounts } from "./menu";
 import { MoreScreen } from "./MoreScreen";
@@ -19,6 +20,7 @@ export function HomeTabs(): ReactNode {
   const wide = useIsWide();
   const counts = useWaitingCounts(role);
   const { tabs, more } = menuOf(role);
+  useNotificationTaps();
   const waitingUnderMore = more.reduce((sum, { name }) => sum + (counts[name] ?? 0), 0);
   return (
     <Tabs.Navigator

@@ -1,4 +1,4 @@
-import type { Device, Reader } from "@fieldvisit/device";
+import { type Device, isSharingExplained, type Reader } from "@fieldvisit/device";
 import type { User } from "@fieldvisit/shared";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { type ReactNode, useLayoutEffect, useState } from "react";
@@ -7,6 +7,7 @@ import { createQueryClient, DeviceContext, followDevice, useDeviceQuery, UserCon
 import { useMaterialDownloads } from "@/hooks/materials";
 import { useAutomaticSync, useSyncStatus } from "@/hooks/sync";
 import { FirstSyncScreen } from "@/screens/auth/FirstSyncScreen";
+import { SharingIntroScreen } from "@/screens/auth/SharingIntroScreen";
 import { AppNavigator } from "./AppNavigator";
 
 const signedInUser = (db: Reader): Promise<User> => db.me();
@@ -14,10 +15,12 @@ const signedInUser = (db: Reader): Promise<User> => db.me();
 function Workspace(): ReactNode {
   useAutomaticSync();
   const me = useDeviceQuery(signedInUser);
+  const explained = useDeviceQuery(isSharingExplained);
   useMaterialDownloads(me.data?.role === "rep");
   const hasSynced = useSyncStatus((status) => status.checkpoint.lastSyncAt !== undefined);
   if (!hasSynced) return <FirstSyncScreen />;
   if (!me.data) return <Screen>{me.error && <ErrorState error={me.error} onRetry={() => void me.refetch()} />}</Screen>;
+  if (me.data.role === "rep" && !explained.data) return explained.isPending ? <Screen /> : <SharingIntroScreen />;
   return (
     <UserContext value={me.data}>
       <AppNavigator />

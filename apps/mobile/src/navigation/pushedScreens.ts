@@ -12,6 +12,7 @@ import { SignatureScreen } from "@/screens/rep/SignatureScreen";
 import { VisitBriefScreen } from "@/screens/rep/VisitBriefScreen";
 import { VisitScreen } from "@/screens/rep/VisitScreen";
 import { VisitSummaryScreen } from "@/screens/rep/VisitSummaryScreen";
+import { ThreadScreen } from "@/screens/common/ThreadScreen";
 import type { PushedParams, ScreenProps } from "./routes";
 
 interface PushedScreen<Name extends keyof PushedParams> {
@@ -46,6 +47,7 @@ export const PUSHED_SCREENS: { [Name in keyof PushedParams]: PushedScreen<Name> 
   RouteMap: { screen: () => RouteMapScreen, roles: ["rep"] },
 
   // Messages and location
+  Thread: { screen: () => ThreadScreen },
 
   // Supervisor
 

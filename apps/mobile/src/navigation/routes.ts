@@ -46,6 +46,7 @@ export type PushedParams = {
   RouteMap: { day: string };
 
   // Messages and location
+  Thread: { userId: string };
 
   // Supervisor
 

@@ -1,8 +1,10 @@
 import { pendingPhysicianCount, type Query } from "@fieldvisit/device";
+import { type Query, unreadCount } from "@fieldvisit/device";
 import type { Role } from "@fieldvisit/shared";
 import type { LucideIcon } from "lucide-react-native";
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
 import Megaphone from "lucide-react-native/icons/megaphone";
+import MessageCircle from "lucide-react-native/icons/message-circle";
 import NotebookPen from "lucide-react-native/icons/notebook-pen";
 import Package from "lucide-react-native/icons/package";
 import CalendarCheck from "lucide-react-native/icons/calendar-check";
@@ -13,6 +15,7 @@ import UserCheck from "lucide-react-native/icons/user-check";
 import type { ComponentType } from "react";
 import { IntegrationScreen } from "@/screens/admin/IntegrationScreen";
 import { PhysiciansScreen } from "@/screens/common/PhysiciansScreen";
+import { MessagesScreen } from "@/screens/common/MessagesScreen";
 import { SettingsScreen } from "@/screens/common/SettingsScreen";
 import { InventoryScreen } from "@/screens/rep/InventoryScreen";
 import { LogScreen } from "@/screens/rep/LogScreen";
@@ -40,6 +43,7 @@ export const SECTIONS: Partial<Record<SectionName, Section>> = {
   Physicians: { icon: Stethoscope, screen: () => PhysiciansScreen },
 
   // Messages
+  Messages: { icon: MessageCircle, screen: () => MessagesScreen, count: unreadCount },
 
   // Supervisor
   Team: { icon: MapPinned, screen: () => TeamScreen },

@@ -3,6 +3,7 @@ import LogOut from "lucide-react-native/icons/log-out";
 import UserRound from "lucide-react-native/icons/user-round";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { SharingSettings } from "@/components/sharing/SharingSettings";
 import { FailedOps } from "@/components/sync/FailedOps";
 import { SyncSummary } from "@/components/sync/SyncSummary";
 import { Button, Row, Screen, Section } from "@/components/ui";
@@ -19,6 +20,7 @@ export function SettingsScreen(): ReactNode {
     <Screen title={t("sections.Settings")}>
       <SyncSummary />
       <FailedOps />
+      <SharingSettings />
       <Section title={t("account.account")}>
         <Row icon={UserRound} title={me.name} detail={me.email} pill={{ label: t(`account.roles.${me.role}`) }} />
         <Row
