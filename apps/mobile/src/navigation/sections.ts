@@ -1,5 +1,4 @@
-import { pendingPhysicianCount, type Query } from "@fieldvisit/device";
-import { type Query, unreadCount } from "@fieldvisit/device";
+import { pendingPhysicianCount, type Query, unreadCount } from "@fieldvisit/device";
 import type { Role } from "@fieldvisit/shared";
 import type { LucideIcon } from "lucide-react-native";
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
