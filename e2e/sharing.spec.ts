@@ -48,7 +48,6 @@ test("a shift outlasts a restart, and ends at End day or with the route's last v
   const physicianId = await company.physician("Dr. Last Stop");
   await company.route(rep, [physicianId]);
   await signIn(page, rep);
-  await openSection(page, "Settings");
   await button(page, "Start day").click();
   await expect(shift(page)).toContainText(/Working day since \d\d:\d\d/);
   await page.reload();
@@ -66,6 +65,5 @@ test("a refused permission shows beside Start day", async ({ page, company }) =>
   await page.context().clearPermissions();
   await page.context().grantPermissions([]);
   await signIn(page, rep);
-  await openSection(page, "Settings");
   await expect(shift(page)).toContainText("Your position cannot be shared");
 });

@@ -2,6 +2,7 @@ import { type DayPlan, dayPlan, type ObjectiveProgress, objectivesOn, type Reade
 import { shiftDay } from "@fieldvisit/shared";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { ShiftRow } from "@/components/sharing/ShiftRow";
 import { ConnectionBadge } from "@/components/sync/ConnectionBadge";
 import { SyncButton } from "@/components/sync/SyncButton";
 import { DayToolbar } from "@/components/today/DayToolbar";
@@ -61,6 +62,7 @@ export function TodayScreen(): ReactNode {
                   objective={main}
                   onBackToToday={day === today ? undefined : () => setOffset(0)}
                 />
+                {day === today && <ShiftRow />}
                 {plan.stops.length > 0 && (
                   <Section
                     title={t("today.route")}
