@@ -17,6 +17,7 @@ export * from "./ports";
 export * from "./queries/day";
 export * from "./queries/liveVisit";
 export * from "./queries/messages";
+export * from "./queries/office";
 export * from "./queries/physicians";
 export * from "./queries/inventory";
 export * from "./queries/log";

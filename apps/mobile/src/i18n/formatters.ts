@@ -67,3 +67,8 @@ export function formatDistance(metres: number): string {
     ? i18n.t("format.metres", { value: formatNumber(metres) })
     : i18n.t("format.kilometres", { value: formatNumber(metres / 1000, 1) });
 }
+
+/** "1 Jan 2027 – 31 Jan 2027", or one day alone. */
+export function formatPeriod(from: string, to: string): string {
+  return from === to ? formatDay(from) : i18n.t("format.period", { from: formatDay(from), to: formatDay(to) });
+}

@@ -1,6 +1,14 @@
 import type { Role } from "@fieldvisit/shared";
 import type { NativeStackNavigationOptions } from "@react-navigation/native-stack";
 import type { ComponentType } from "react";
+import { AdjustmentScreen } from "@/screens/admin/AdjustmentScreen";
+import { AllocationScreen } from "@/screens/admin/AllocationScreen";
+import { ObjectiveFormScreen } from "@/screens/admin/ObjectiveFormScreen";
+import { ProductFormScreen } from "@/screens/admin/ProductFormScreen";
+import { PromotionFormScreen } from "@/screens/admin/PromotionFormScreen";
+import { RepStockScreen } from "@/screens/admin/RepStockScreen";
+import { UserFormScreen } from "@/screens/admin/UserFormScreen";
+import { RouteFormScreen } from "@/screens/supervisor/RouteFormScreen";
 import { ChangePasswordScreen } from "@/screens/common/ChangePasswordScreen";
 import { PhysicianFormScreen } from "@/screens/common/PhysicianFormScreen";
 import { PhysicianScreen } from "@/screens/common/PhysicianScreen";
@@ -50,6 +58,14 @@ export const PUSHED_SCREENS: { [Name in keyof PushedParams]: PushedScreen<Name> 
   Thread: { screen: () => ThreadScreen },
 
   // Supervisor
+  RouteForm: { screen: () => RouteFormScreen, roles: ["supervisor", "admin"] },
 
   // Administrator
+  ProductForm: { screen: () => ProductFormScreen, roles: ["admin"] },
+  PromotionForm: { screen: () => PromotionFormScreen, roles: ["admin"] },
+  UserForm: { screen: () => UserFormScreen, roles: ["admin"] },
+  ObjectiveForm: { screen: () => ObjectiveFormScreen, roles: ["admin"] },
+  RepStock: { screen: () => RepStockScreen, roles: ["admin"] },
+  Allocation: { screen: () => AllocationScreen, roles: ["admin"] },
+  Adjustment: { screen: () => AdjustmentScreen, roles: ["admin"] },
 };

@@ -49,8 +49,16 @@ export type PushedParams = {
   Thread: { userId: string };
 
   // Supervisor
+  RouteForm: { repId: string; day: string };
 
   // Administrator
+  ProductForm: { productId: string } | undefined;
+  PromotionForm: { promotionId: string } | undefined;
+  UserForm: { userId: string } | undefined;
+  ObjectiveForm: { objectiveId: string } | undefined;
+  RepStock: { repId: string };
+  Allocation: { repId: string } | undefined;
+  Adjustment: { lotId: string };
 };
 
 export type RootParams = PushedParams & Record<SectionName, undefined> & { Home: { screen: SectionName } | undefined };

@@ -11,7 +11,21 @@ import MapPinned from "lucide-react-native/icons/map-pinned";
 import Settings from "lucide-react-native/icons/settings";
 import Stethoscope from "lucide-react-native/icons/stethoscope";
 import UserCheck from "lucide-react-native/icons/user-check";
+import ChartColumn from "lucide-react-native/icons/chart-column";
+import Route from "lucide-react-native/icons/route";
+import ClipboardList from "lucide-react-native/icons/clipboard-list";
+import Pill from "lucide-react-native/icons/pill";
+import Boxes from "lucide-react-native/icons/boxes";
+import Users from "lucide-react-native/icons/users";
+import Target from "lucide-react-native/icons/target";
 import type { ComponentType } from "react";
+import { CatalogScreen } from "@/screens/admin/CatalogScreen";
+import { StockScreen } from "@/screens/admin/StockScreen";
+import { UsersScreen } from "@/screens/admin/UsersScreen";
+import { ObjectivesScreen } from "@/screens/admin/ObjectivesScreen";
+import { DashboardScreen } from "@/screens/supervisor/DashboardScreen";
+import { RoutesScreen } from "@/screens/supervisor/RoutesScreen";
+import { VisitsScreen } from "@/screens/supervisor/VisitsScreen";
 import { IntegrationScreen } from "@/screens/admin/IntegrationScreen";
 import { PhysiciansScreen } from "@/screens/common/PhysiciansScreen";
 import { MessagesScreen } from "@/screens/common/MessagesScreen";
@@ -45,10 +59,17 @@ export const SECTIONS: Partial<Record<SectionName, Section>> = {
   Messages: { icon: MessageCircle, screen: () => MessagesScreen, count: unreadCount },
 
   // Supervisor
+  Dashboard: { icon: ChartColumn, screen: () => DashboardScreen },
+  Routes: { icon: Route, screen: () => RoutesScreen },
+  Visits: { icon: ClipboardList, screen: () => VisitsScreen },
   Team: { icon: MapPinned, screen: () => TeamScreen },
   Approvals: { icon: UserCheck, screen: () => ApprovalsScreen, count: pendingPhysicianCount },
 
   // Administrator
+  Catalog: { icon: Pill, screen: () => CatalogScreen },
+  Stock: { icon: Boxes, screen: () => StockScreen },
+  Users: { icon: Users, screen: () => UsersScreen },
+  Objectives: { icon: Target, screen: () => ObjectivesScreen },
   Integration: { icon: ArrowLeftRight, screen: () => IntegrationScreen },
 
   // Everyone

@@ -3,6 +3,7 @@ export const format = {
   day: { short: "d MMM", medium: "d MMM yyyy", weekday: "EEE d MMM", long: "EEEE d MMMM", month: "MMMM yyyy" },
   time: "HH:mm",
   dateTime: "d MMM yyyy, HH:mm",
+  period: "{{from}} – {{to}}",
   metres: "{{value}} m",
   kilometres: "{{value}} km",
   minutes: "{{minutes}} min",

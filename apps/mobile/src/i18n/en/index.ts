@@ -1,4 +1,5 @@
 export { account } from "./account";
+export { admin } from "./admin";
 export { common } from "./common";
 export { erp } from "./erp";
 export { files } from "./files";
@@ -11,7 +12,9 @@ export { lots } from "./lots";
 export { map } from "./map";
 export { messages } from "./messages";
 export { physicians } from "./physicians";
+export { planning } from "./planning";
 export { promotions } from "./promotions";
+export { reports } from "./reports";
 export { sections } from "./sections";
 export { sharing } from "./sharing";
 export { sync } from "./sync";
