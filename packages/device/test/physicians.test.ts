@@ -32,7 +32,7 @@ const holding = (...physicians: Physician[]) => storeWith((db) => db.put("physic
 const names = (records: { name: string }[]) => records.map((record) => record.name);
 
 describe("likely duplicates", () => {
-  it("share two words of a name or a phone, and the closest match leads", async () => {
+  it("hold the same name or phone, and the closest match leads", async () => {
     const added = physician("Dra. Ana Peña", { status: "pending", phone: "601 555 0101", lat: 4.6, lng: -74 });
     const read = await holding(
       added,
@@ -45,6 +45,11 @@ describe("likely duplicates", () => {
       physician("Ana Peña", { status: "rejected" }),
     );
     expect(names(await read(likelyDuplicates, added.id))).toEqual(["Peña, Ana", "Ana Maria PENA", "A. P. Rojas"]);
+  });
+
+  it("are not relatives", async () => {
+    const added = physician("Ana Duarte Rojas", { status: "pending" });
+    expect(await (await holding(added, physician("Luis Duarte Rojas")))(likelyDuplicates, added.id)).toEqual([]);
   });
 
   it("are not everyone who lacks a phone, nor anyone for a name with no words", async () => {

@@ -78,12 +78,14 @@ export const phoneKey = (phone: string): string => /\d{7}$/.exec(phone.replace(/
 
 const SAME_BUILDING_M = 150;
 
-/** Higher for two records that are more likely one person, and 0 unless they share a phone or two words of a name. */
+/** Higher for two records that are more likely one person, and 0 unless they share a phone or one name holds the other. */
 export function likeness(one: Physician, other: Physician): number {
   const [words, otherWords] = [nameWords(one.name), nameWords(other.name)];
   const shared = words.filter((word) => otherWords.includes(word)).length;
   const samePhone = phoneKey(one.phone) !== "" && phoneKey(one.phone) === phoneKey(other.phone);
-  if (!samePhone && shared < (words.length > 1 ? 2 : 1)) return 0;
+  // Two surnames in common are not enough: relatives have those.
+  const holds = shared === Math.min(words.length, otherWords.length) && shared >= (words.length > 1 ? 2 : 1);
+  if (!samePhone && !holds) return 0;
   const [here, there] = [locationOf(one), locationOf(other)];
   const nearby = here !== null && there !== null && distanceM(here, there) <= SAME_BUILDING_M;
   return 2 * shared + 3 * Number(samePhone) + Number(nearby) + Number(fold(one.specialty) === fold(other.specialty));

@@ -12,12 +12,13 @@ import { space } from "@/theme";
 interface ApprovalCardProps {
   physician: Physician;
   addedBy: string | undefined;
+  busy: boolean;
   onApprove: () => void;
   onReject: () => void;
   onMerge: () => void;
 }
 
-export function ApprovalCard({ physician, addedBy, onApprove, onReject, onMerge }: ApprovalCardProps): ReactNode {
+export function ApprovalCard({ physician, addedBy, busy, onApprove, onReject, onMerge }: ApprovalCardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { id, name, address, phone } = physician;
@@ -42,7 +43,7 @@ export function ApprovalCard({ physician, addedBy, onApprove, onReject, onMerge 
       <Inline>
         <Button {...named("reject")} variant="soft" tone="danger" style={styles.button} onPress={onReject} />
         <Button {...named("merge")} variant="soft" style={styles.button} onPress={onMerge} />
-        <Button {...named("approve")} style={styles.button} onPress={onApprove} />
+        <Button {...named("approve")} disabled={busy} style={styles.button} onPress={onApprove} />
       </Inline>
     </Card>
   );

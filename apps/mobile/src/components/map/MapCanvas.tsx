@@ -95,6 +95,7 @@ export function MapCanvas(props: CanvasProps): ReactNode {
           key={[pin.id, pin.text, pin.tone, pin.caption].join()}
           coordinate={latLng(pin.point)}
           anchor={CENTRE}
+          zIndex={pin.raised ? 2 : 1}
           accessibilityLabel={pin.label}
           onPress={pin.onPress}
         >

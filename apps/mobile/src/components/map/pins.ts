@@ -11,6 +11,8 @@ export interface Pin {
   tone: Tone;
   /** A word or a time under the pin. */
   caption?: string;
+  /** Drawn over its neighbours. */
+  raised?: boolean;
   onPress: () => void;
 }
 

@@ -69,7 +69,7 @@ export function LocationField({ form, typable, locked, locating, onLocating }: L
         />
       )}
       {locating && <Capture onFix={place} onStop={() => onLocating(false)} />}
-      {!locating && !locked && (
+      {!locating && (typable || !point) && (
         <Button
           variant="soft"
           icon={LocateFixed}

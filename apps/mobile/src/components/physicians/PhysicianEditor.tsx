@@ -30,9 +30,11 @@ export function PhysicianEditor({ stored }: { stored?: Physician }): ReactNode {
   const { isDirty, dirtyFields } = form.formState;
   const isRep = role === "rep";
   const contactOnly = isRep && stored !== undefined;
-  const [locating, setLocating] = useState(isRep && !stored);
+  // A position is taken unasked for a rep's new physician, so it must be in sight.
+  const locationLeads = isRep && !stored;
+  const [locating, setLocating] = useState(locationLeads);
   // A position that arrived by itself is nothing to ask about on leaving.
-  const typed = Object.keys(dirtyFields).some((name) => !isRep || stored || !["lat", "lng"].includes(name));
+  const typed = Object.keys(dirtyFields).some((name) => !locationLeads || !["lat", "lng"].includes(name));
   const allowLeaving = useLeaveGuard(typed);
 
   const submit = form.handleSubmit(async (payload) => {
@@ -62,6 +64,7 @@ export function PhysicianEditor({ stored }: { stored?: Physician }): ReactNode {
       {...KEYBOARDS[name]}
     />
   );
+  const contact = <Card>{REP_EDITABLE_FIELDS.map(text)}</Card>;
   return (
     <Screen
       title={t(stored ? "physicians.edit" : "physicians.add")}
@@ -90,7 +93,7 @@ export function PhysicianEditor({ stored }: { stored?: Physician }): ReactNode {
           {role === "admin" && text("externalId")}
         </Card>
       )}
-      <Card>{REP_EDITABLE_FIELDS.map(text)}</Card>
+      {!locationLeads && contact}
       <LocationField
         form={form}
         typable={!isRep}
@@ -98,6 +101,7 @@ export function PhysicianEditor({ stored }: { stored?: Physician }): ReactNode {
         locating={locating}
         onLocating={setLocating}
       />
+      {locationLeads && contact}
     </Screen>
   );
 }

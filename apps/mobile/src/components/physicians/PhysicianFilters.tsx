@@ -26,7 +26,7 @@ export function PhysicianFilters({
         <Chip
           role="button"
           icon={ChevronDown}
-          label={specialty || t("physicians.allSpecialties")}
+          label={specialty || t("physicians.fields.specialty")}
           checked={specialty !== ""}
           onPress={() => setChoosing(true)}
         />

@@ -42,10 +42,23 @@ export function RoutePlanner({ plan, routeId }: { plan: DayPlan; routeId: string
     ]
       .filter(Boolean)
       .join(" · ");
+  const next = stops.find((stop) => stop.status === "planned");
   const pins = stops.flatMap((stop, index): Pin[] => {
     const label = t("map.route.pin", { number: index + 1, name: nameOf(stop), status: statusLook(stop.status).label });
     const { physicianId: id, point } = stop;
-    return point ? [{ id, point, label, text: String(index + 1), tone: toneOf(stop), onPress: () => open(stop) }] : [];
+    return point
+      ? [
+          {
+            id,
+            point,
+            label,
+            text: String(index + 1),
+            tone: toneOf(stop),
+            raised: stop === next,
+            onPress: () => open(stop),
+          },
+        ]
+      : [];
   });
   const locate = (): void => {
     setAsked(true);

@@ -19,17 +19,20 @@ const freshness = (recent: boolean): { label: string; tone: Tone } =>
   recent ? { label: i18n.t("map.team.recent"), tone: "success" } : { label: i18n.t("map.team.stale"), tone: "neutral" };
 
 /** None for a representative with no position. */
-export function memberPin({ rep, position, recent }: Member, now: number, onPress: () => void): Pin[] {
+export function memberPin({ rep, position, recent }: Member, now: number, raised: boolean, onPress: () => void): Pin[] {
   if (!position) return [];
   const { label, tone } = freshness(recent);
+  const [text, caption] = [initialsOf(rep.name), timeOf(position.at, now)];
   return [
     {
       id: rep.id,
       point: { lat: position.lat, lng: position.lng },
-      text: initialsOf(rep.name),
-      label: `${rep.name}, ${label}. ${lastFix(position.at, now)}`,
-      caption: timeOf(position.at, now),
+      text,
+      caption,
+      // It begins with what the pin shows, which is what a user of voice control will say.
+      label: `${text} ${caption}: ${rep.name}, ${label}, ${formatAgo(position.at, now)}`,
       tone,
+      raised,
       onPress,
     },
   ];

@@ -11,11 +11,18 @@ import { useCommand } from "@/hooks/command";
 import { usePhysicianPages, useReview } from "@/hooks/physicians";
 import { useUsers } from "@/hooks/users";
 
+const DOUBLE_TAP_MS = 500;
+
 export function ApprovalsScreen(): ReactNode {
   const { t } = useTranslation();
   const users = useUsers();
   const { query, more } = usePhysicianPages({ statuses: ["pending"] });
-  const review = useCommand(useReview());
+  const review = useReview();
+  const approve = useCommand(async (physician: Physician) => {
+    await review(physician, { decision: "approve" });
+    // The next card slides under the finger, and a double tap must not approve it too.
+    await new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
+  });
   const [deciding, setDeciding] = useState<{ reject?: Physician; merge?: Physician }>({});
   const close = (): void => setDeciding({});
   return (
@@ -41,7 +48,8 @@ export function ApprovalsScreen(): ReactNode {
               <ApprovalCard
                 physician={item}
                 addedBy={users.get(item.createdBy)?.name}
-                onApprove={() => review.run(item, { decision: "approve" })}
+                busy={approve.busy}
+                onApprove={() => approve.run(item)}
                 onReject={() => setDeciding({ reject: item })}
                 onMerge={() => setDeciding({ merge: item })}
               />

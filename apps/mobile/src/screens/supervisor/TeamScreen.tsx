@@ -44,7 +44,9 @@ export function TeamScreen(): ReactNode {
           <PinMap
             label={t("map.team.label")}
             focus={focus}
-            pins={members.flatMap((member) => memberPin(member, now, () => setFocus(member.rep.id)))}
+            pins={members.flatMap((member) =>
+              memberPin(member, now, member.rep.id === focus, () => setFocus(member.rep.id)),
+            )}
           >
             <List
               data={members}

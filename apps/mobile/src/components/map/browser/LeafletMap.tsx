@@ -27,6 +27,7 @@ function useLeaflet(): { ground: RefObject<HTMLDivElement | null>; map: LeafletV
       attributionControl: false,
       zoomAnimation: false,
       trackResize: false,
+      zoomSnap: 0.25,
       maxZoom: 18,
     });
     control.scale({ imperial: false }).addTo(created);
@@ -36,25 +37,27 @@ function useLeaflet(): { ground: RefObject<HTMLDivElement | null>; map: LeafletV
   return { ground, map };
 }
 
-/** Frames the pins when they change, or as soon afterwards as the map has a size: a covered screen has none. */
+/** Frames the pins when they or the map's size change. A covered screen has no size, and comes back as it was left. */
 function useFraming(map: LeafletView | null, props: CanvasProps): void {
   const { points, key } = framing(props);
   const frame = useEffectEvent(() =>
     map?.fitBounds(latLngBounds(points), {
       paddingTopLeft: [32, 32],
-      paddingBottomRight: [76, 44],
+      paddingBottomRight: [76, 56],
       maxZoom: CLOSEST_FRAME_ZOOM,
       animate: false,
     }),
   );
   useEffect(() => {
     if (!map) return;
-    let framed = false;
+    let framedAt = "";
     const observer = new ResizeObserver(() => {
-      if (map.getContainer().clientHeight === 0) return;
+      const { clientWidth, clientHeight } = map.getContainer();
+      const size = `${clientWidth} ${clientHeight}`;
+      if (clientHeight === 0 || size === framedAt) return;
+      framedAt = size;
       map.invalidateSize();
-      if (!framed) frame();
-      framed = true;
+      frame();
     });
     observer.observe(map.getContainer());
     return () => observer.disconnect();
@@ -75,7 +78,7 @@ function useTiles(map: LeafletView | null, { tileUrl, online, onBlank }: CanvasP
 }
 
 export function LeafletMap(props: CanvasProps): ReactNode {
-  const { label, pins, joined, position, focus } = props;
+  const { label, pins, joined, position } = props;
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
   const { ground, map } = useLeaflet();
@@ -103,7 +106,7 @@ export function LeafletMap(props: CanvasProps): ReactNode {
       )}
       {map &&
         pins.map((pin) => (
-          <Placed key={pin.id} map={map} point={pin.point} tooltip={pin.label} lift={pin.id === focus ? ON_TOP : 0}>
+          <Placed key={pin.id} map={map} point={pin.point} tooltip={pin.label} lift={pin.raised ? ON_TOP : 0}>
             <Touchable label={pin.label} onPress={pin.onPress}>
               <PinFace {...pin} />
             </Touchable>
