@@ -51,7 +51,6 @@ export function DashboardCharts({ reps, sales }: Dashboard): ReactNode {
         title={t("reports.charts.sales")}
         note={t("reports.charts.salesNote")}
         empty={t("reports.noSales")}
-        tone="accent"
         bars={sales.map(({ productId, name, units, amount }) => ({
           key: productId,
           label: name,

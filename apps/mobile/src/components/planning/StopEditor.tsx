@@ -5,7 +5,7 @@ import X from "lucide-react-native/icons/x";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { PhysicianPicker } from "@/components/physicians/PhysicianPicker";
-import { Button, EmptyState, IconButton, ReorderList, Row, toggled } from "@/components/ui";
+import { Button, EmptyState, IconButton, Inline, Pill, ReorderList, Row, toggled } from "@/components/ui";
 import { statusLook } from "@/components/visit/presentation";
 import { usePhysiciansById } from "@/hooks/physiciansById";
 
@@ -36,22 +36,20 @@ export function StopEditor({ repId, stops, physicianIds, onChange }: StopEditorP
         toneOf={(id) => statusLook(statusOf(id)).tone}
         onReorder={onChange}
         renderItem={(id) => (
-          <Row
-            bare
-            title={nameOf(id)}
-            detail={physicians[id]?.address}
-            pill={statusLook(statusOf(id))}
-            action={
-              statusOf(id) === "planned" && (
+          <>
+            <Row bare title={nameOf(id)} detail={physicians[id]?.address} />
+            <Inline spread>
+              <Pill {...statusLook(statusOf(id))} />
+              {statusOf(id) === "planned" && (
                 <IconButton
                   variant="plain"
                   icon={X}
                   label={t("planning.remove", { name: nameOf(id) })}
                   onPress={() => onChange(toggled(physicianIds, id))}
                 />
-              )
-            }
-          />
+              )}
+            </Inline>
+          </>
         )}
       />
       <Button variant="soft" icon={Plus} label={t("planning.addStops")} onPress={() => setPicking(true)} />
