@@ -32,19 +32,20 @@ const holding = (...physicians: Physician[]) => storeWith((db) => db.put("physic
 const names = (records: { name: string }[]) => records.map((record) => record.name);
 
 describe("likely duplicates", () => {
-  it("hold the same name or phone, and the closest match leads", async () => {
+  it("hold the same name, or part of it with the same phone, and the closest match leads", async () => {
     const added = physician("Dra. Ana Peña", { status: "pending", phone: "601 555 0101", lat: 4.6, lng: -74 });
     const read = await holding(
       added,
       physician("Ana Maria PENA", { specialty: "Neurology" }),
       physician("Peña, Ana", { phone: "+57 6015550101", lat: 4.6, lng: -74 }),
-      physician("A. P. Rojas", { phone: "555 0101", specialty: "Urology" }),
+      physician("A. Peña Rojas", { phone: "555 0101", specialty: "Urology" }),
       physician("Dra. Ana Torres", { lat: 4.6, lng: -74 }),
+      physician("Luis Colleague", { phone: "601 555 0101" }),
       physician("Mariana Peñaloza"),
       physician("Ana Peña", { status: "pending" }),
       physician("Ana Peña", { status: "rejected" }),
     );
-    expect(names(await read(likelyDuplicates, added.id))).toEqual(["Peña, Ana", "Ana Maria PENA", "A. P. Rojas"]);
+    expect(names(await read(likelyDuplicates, added.id))).toEqual(["Peña, Ana", "A. Peña Rojas", "Ana Maria PENA"]);
   });
 
   it("are not relatives", async () => {

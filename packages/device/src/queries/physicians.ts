@@ -82,13 +82,15 @@ export async function likelyDuplicates(db: Reader, id: string): Promise<Physicia
   const physician = await db.get("physicians", id);
   if (!physician) return [];
   const words = nameWords(physician.name);
+  if (words.length === 0) return [];
+  // SQL only narrows the field, within the search index; `likeness` judges.
+  const sharedWords = words.map(() => "(instr(search_key, ?) > 0)").join(" + ");
   const phone = phoneKey(physician.phone);
-  // SQL only narrows the field; `likeness` judges.
-  const sharedWords = ["0", ...words.map(() => "(instr(search_key, ?) > 0)")].join(" + ");
   const candidates = await db.list(
     "physicians",
-    `WHERE status = 'approved' AND (${sharedWords} >= ? OR replace(doc ->> 'phone', ' ', '') LIKE ?)`,
-    ...[...words, words.length > 1 ? 2 : 1, phone ? `%${phone}` : null],
+    `INDEXED BY physicians_by_name WHERE status = 'approved' AND ${sharedWords} > 0
+       AND (${sharedWords} >= ? OR replace(doc ->> 'phone', ' ', '') LIKE ?)`,
+    ...[...words, ...words, words.length > 1 ? 2 : 1, phone ? `%${phone}` : null],
   );
   return candidates
     .map((candidate) => ({ candidate, score: likeness(physician, candidate) }))

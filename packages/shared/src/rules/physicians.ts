@@ -78,11 +78,12 @@ export const phoneKey = (phone: string): string => /\d{7}$/.exec(phone.replace(/
 
 const SAME_BUILDING_M = 150;
 
-/** Higher for two records that are more likely one person, and 0 unless they share a phone or one name holds the other. */
+/** Higher for two records that are more likely one person, and 0 unless one name holds the other, or a phone and part of a name match. */
 export function likeness(one: Physician, other: Physician): number {
   const [words, otherWords] = [nameWords(one.name), nameWords(other.name)];
   const shared = words.filter((word) => otherWords.includes(word)).length;
-  const samePhone = phoneKey(one.phone) !== "" && phoneKey(one.phone) === phoneKey(other.phone);
+  // A phone alone is not enough: colleagues share a switchboard.
+  const samePhone = shared > 0 && phoneKey(one.phone) !== "" && phoneKey(one.phone) === phoneKey(other.phone);
   // Two surnames in common are not enough: relatives have those.
   const holds = shared === Math.min(words.length, otherWords.length) && shared >= (words.length > 1 ? 2 : 1);
   if (!samePhone && !holds) return 0;
