@@ -102,6 +102,19 @@ describe("ops", () => {
     expect(await supervisor.get("/team/positions")).toMatchObject({ positions: [{ repId: rep.id, ...OFFICE }] });
   });
 
+  test("pings that arrive together each keep their own sender, whose latest is their position", async () => {
+    const { admin, rep, teammate, outsider } = company;
+    const reps = [rep, teammate, outsider];
+    const senders = await Promise.all(reps.map((user) => connect(user)));
+    for (const [lat, socket] of senders.entries()) {
+      socket.send("ping:send", upsertOp("ping", { lat, lng: 1, accuracyM: 10, at: NOW }));
+      socket.send("ping:send", upsertOp("ping", { lat, lng: 2, accuracyM: 10, at: `${TODAY}T14:00:00Z` }));
+    }
+    await Promise.all(senders.map((socket) => socket.until("ack", 2)));
+    const latest = reps.map(({ id }, lat) => ({ repId: id, lat, lng: 1, accuracyM: 10, at: NOW }));
+    expect(await admin.get("/team/positions")).toEqual({ positions: expect.arrayContaining(latest) });
+  });
+
   test("the longest message, and more messages than one notification holds, arrive whole and in order", async () => {
     const { supervisor, rep } = company;
     const [sender, recipient] = [await connect(supervisor), await connect(rep)];

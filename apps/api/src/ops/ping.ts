@@ -1,31 +1,64 @@
-import { pings, positions } from "@fieldvisit/db";
-import { earlier } from "@fieldvisit/shared";
+import { setTimeout as sleep } from "node:timers/promises";
+import { type Database, pings, positions } from "@fieldvisit/db";
+import { earlier, type Payload } from "@fieldvisit/shared";
 import { subDays } from "date-fns/subDays";
 import { sql } from "drizzle-orm";
 import type { Services } from "../lib/services";
 import type { Upsert } from "./handler";
 
 const KEEP_DAYS = 90;
+/** Pings that arrive within this time of a write share the next: a commit each would keep the embedded engine busy. */
+const WRITE_GAP_MS = 100;
 
-/** Pings are not synced, so they skip the clock and never wait for a writer. Each batch also clears some old ones. */
-export async function recordPings({ database, now }: Services, repId: string, ops: Upsert<"ping">[]): Promise<void> {
-  if (ops.length === 0) return;
-  const time = now();
-  const given = ops.map(({ id, payload }) => ({ ...payload, id, at: earlier(payload.at, time.toISOString()) }));
+type Ping = Payload<"ping"> & { id: string; repId: string };
+
+interface Group {
+  /** Undefined once its write has begun. */
+  gathering: Ping[] | undefined;
+  written: Promise<void>;
+  rested: Promise<void>;
+}
+
+const latestGroup = new WeakMap<Database, Group>();
+
+/** Also clears some old ones. In order of representative, so that two processes cannot deadlock. */
+async function writePings({ database, now }: Services, given: Ping[]): Promise<void> {
   await database.db.execute(sql`
     with expired as (
       delete from ${pings} where ctid = any(array(
-        select ctid from ${pings} where at < ${subDays(time, KEEP_DAYS).toISOString()}
+        select ctid from ${pings} where at < ${subDays(now(), KEEP_DAYS).toISOString()}
         order by at limit 1000 for update skip locked))
     ), added as (
       insert into ${pings} (rep_id, op_id, lat, lng, accuracy_m, at)
-      select ${repId}, * from json_to_recordset(${JSON.stringify(given)})
-        as given(id uuid, lat float8, lng float8, "accuracyM" float8, at timestamptz)
-      on conflict do nothing returning *
+      select * from json_to_recordset(${JSON.stringify(given)})
+        as given("repId" uuid, id uuid, lat float8, lng float8, "accuracyM" float8, at timestamptz)
+      order by "repId", id on conflict do nothing returning *
     )
     insert into ${positions} (rep_id, lat, lng, accuracy_m, at)
-    select rep_id, lat, lng, accuracy_m, at from added order by at desc limit 1
+    select distinct on (rep_id) rep_id, lat, lng, accuracy_m, at from added order by rep_id, at desc
     on conflict (rep_id) do update
       set lat = excluded.lat, lng = excluded.lng, accuracy_m = excluded.accuracy_m, at = excluded.at
       where excluded.at >= positions.at`);
+}
+
+function nextGroup(services: Services, previous: Group | undefined): Group {
+  const gathered: Ping[] = [];
+  const written = Promise.resolve(previous?.rested).then(() => {
+    group.gathering = undefined;
+    return writePings(services, gathered);
+  });
+  const rest = (): Promise<void> => sleep(WRITE_GAP_MS);
+  const group: Group = { gathering: gathered, written, rested: written.then(rest, rest) };
+  return group;
+}
+
+/** Pings are not synced, so they skip the clock and never wait for a writer. Resolves once they are on disk. */
+export async function recordPings(services: Services, repId: string, ops: Upsert<"ping">[]): Promise<void> {
+  if (ops.length === 0) return;
+  const latest = latestGroup.get(services.database);
+  const group = latest?.gathering ? latest : nextGroup(services, latest);
+  latestGroup.set(services.database, group);
+  const now = services.now().toISOString();
+  group.gathering?.push(...ops.map(({ id, payload }) => ({ ...payload, id, repId, at: earlier(payload.at, now) })));
+  await group.written;
 }

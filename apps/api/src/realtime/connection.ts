@@ -30,7 +30,7 @@ export class Connection {
   viewer: Viewer;
   /** Resolves when every op received so far has been answered. */
   working: Promise<void> | undefined;
-  private readonly inbox: { id: string }[] = [];
+  private readonly inbox: { id: string; entity?: string }[] = [];
   private answeredHeartbeat = true;
   private lastHintAt = -Infinity;
   private nextHint: { dueAt: number; timer: NodeJS.Timeout } | undefined;
@@ -115,8 +115,11 @@ export class Connection {
 
   private async applyInbox(): Promise<void> {
     try {
-      while (this.inbox.length > 0 && (await this.confirmAccess())) {
-        const results = await applyOps(this.services, this.viewer, this.inbox.splice(0, MAX_OPS_PER_BATCH));
+      while (this.inbox.length > 0) {
+        const ops = this.inbox.splice(0, MAX_OPS_PER_BATCH);
+        // Pings are many, and tell only of their sender: for them it is enough that a change of access closes the socket.
+        if (ops.some((op) => op.entity !== "ping") && !(await this.confirmAccess())) break;
+        const results = await applyOps(this.services, this.viewer, ops);
         for (const data of results) this.send({ type: "ack", data });
       }
     } catch (error) {
