@@ -49,15 +49,15 @@ test("a shift outlasts a restart, and ends at End day or with the route's last v
   await company.route(rep, [physicianId]);
   await signIn(page, rep);
   await button(page, "Start day").click();
-  await expect(shift(page)).toContainText(/Working day since \d\d:\d\d/);
+  await expect(shift(page)).toContainText(/On duty since \d\d:\d\d/);
   await page.reload();
   await button(page, "End day").click();
-  await expect(shift(page)).toContainText("Working day not started");
+  await expect(shift(page)).toContainText("Off duty");
 
   await button(page, "Start day").click();
   await expect(button(page, "End day")).toBeVisible();
   await company.pastVisit(rep, physicianId);
-  await expect(shift(page)).toContainText("Working day not started");
+  await expect(shift(page)).toContainText("Off duty");
 });
 
 test("a refused permission shows beside Start day", async ({ page, company }) => {

@@ -32,7 +32,7 @@ export function MessagesScreen(): ReactNode {
     <Screen
       title={t("sections.Messages")}
       scroll={false}
-      footer={!nobody && <Button large icon={SquarePen} label={t("messages.new")} onPress={compose} />}
+      footer={!!people?.length && <Button large icon={SquarePen} label={t("messages.new")} onPress={compose} />}
     >
       <QueryView query={query} inset>
         {(rows) => (
