@@ -50,5 +50,5 @@ export async function start(place: Place, command = "serve", ...args: string[]) 
     child.stdout.on("data", () => /Listening|Ctrl\+C/.test(printed.stdout) && resolve(null));
     ended.then(({ stderr }) => reject(new Error(`The server ended: ${stderr}`)));
   });
-  return { url: /http:\/\/[\d.:]+/.exec(printed.stdout)[0], pid: child.pid, printed, stop };
+  return { url: /http:\/\/[\d.:]+/.exec(printed.stdout)[0], printed, stop };
 }

@@ -76,8 +76,12 @@ test("SIGTERM finishes a request in flight, and the log holds no password, token
   }
 });
 
-test("oversized bodies get 413 on a small heap, and the server goes on", async () => {
-  const server = await start(emptyPlace({ ...ADMIN, NODE_OPTIONS: "--max-old-space-size=128" }));
+// Node can cap only its heap, and bodies are held outside it.
+const BUFFER_CAP = "setInterval(() => process.memoryUsage().arrayBuffers > 256e6 && process.exit(70), 5).unref()";
+const MEMORY_CAP = `--max-old-space-size=128 --import=data:text/javascript,${encodeURIComponent(BUFFER_CAP)}`;
+
+test("oversized bodies get 413 under a cap on memory, and the server goes on", async () => {
+  const server = await start(emptyPlace({ ...ADMIN, NODE_OPTIONS: MEMORY_CAP }));
   const admin = await signIn(server);
   const megabyte = Buffer.alloc(2 ** 20, " ");
   const gigabytesZipped = Buffer.concat(Array(4096).fill(gzipSync(megabyte)));
