@@ -1,6 +1,5 @@
-import { readFile } from "node:fs/promises";
 import type { Page } from "@playwright/test";
-import { button, openSection, setAirplaneMode, shown, signIn } from "./support/app";
+import { button, download, openSection, setAirplaneMode, shown, signIn } from "./support/app";
 import { expect, test } from "./support/fixtures";
 
 async function chooseFile(page: Page, name: string, text: string) {
@@ -11,11 +10,6 @@ async function chooseFile(page: Page, name: string, text: string) {
 async function pick(page: Page, field: string, option: string) {
   await button(page, new RegExp(`^${field}`)).click();
   await page.getByRole("radio", { name: option, exact: true }).click();
-}
-
-async function download(page: Page, label: string) {
-  const [file] = await Promise.all([page.waitForEvent("download"), button(page, label).click()]);
-  return readFile(await file.path(), "utf8");
 }
 
 test("an administrator imports an ERP's own file, and exports the stock", async ({ page, company }) => {

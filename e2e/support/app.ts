@@ -1,3 +1,4 @@
+import { readFile } from "node:fs/promises";
 import { expect, type Page } from "@playwright/test";
 import type { Person } from "./company";
 
@@ -46,4 +47,9 @@ export async function cutApi(page: Page) {
     /^\/(sync|ops|auth|config|materials|reports|team|visits|movements|erp|users)\b/.test(url.pathname);
   await page.context().route(isApi, (route) => route.abort());
   return () => page.context().unroute(isApi);
+}
+
+export async function download(page: Page, label: string) {
+  const [file] = await Promise.all([page.waitForEvent("download"), button(page, label).click()]);
+  return readFile(await file.path(), "utf8");
 }
