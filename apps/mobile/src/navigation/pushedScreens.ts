@@ -14,6 +14,7 @@ import { PhysicianFormScreen } from "@/screens/common/PhysicianFormScreen";
 import { PhysicianScreen } from "@/screens/common/PhysicianScreen";
 import { RouteMapScreen } from "@/screens/rep/RouteMapScreen";
 import { PromotionScreen } from "@/screens/common/PromotionScreen";
+import { RefusedRecordScreen } from "@/screens/common/RefusedRecordScreen";
 import { VisitDetailScreen } from "@/screens/common/VisitDetailScreen";
 import { LogEntryScreen } from "@/screens/rep/LogEntryScreen";
 import { SignatureScreen } from "@/screens/rep/SignatureScreen";
@@ -21,6 +22,7 @@ import { VisitBriefScreen } from "@/screens/rep/VisitBriefScreen";
 import { VisitScreen } from "@/screens/rep/VisitScreen";
 import { VisitSummaryScreen } from "@/screens/rep/VisitSummaryScreen";
 import { ThreadScreen } from "@/screens/common/ThreadScreen";
+import { VisitCorrectionScreen } from "@/screens/rep/VisitCorrectionScreen";
 import type { PushedParams, ScreenProps } from "./routes";
 
 interface PushedScreen<Name extends keyof PushedParams> {
@@ -47,6 +49,8 @@ export const PUSHED_SCREENS: { [Name in keyof PushedParams]: PushedScreen<Name> 
   // Promotions, closed visits and refused records
   Promotion: { screen: () => PromotionScreen, noVisitBar: true },
   VisitDetail: { screen: () => VisitDetailScreen },
+  VisitCorrection: { screen: () => VisitCorrectionScreen },
+  RefusedRecord: { screen: () => RefusedRecordScreen },
   LogEntry: { screen: () => LogEntryScreen, roles: ["rep"] },
 
   // Physicians, route map and log

@@ -38,6 +38,8 @@ export type PushedParams = {
   /** Pushed from the Visit screen, it marks itself as presented. From anywhere else it marks nothing. */
   Promotion: { promotionId: string };
   VisitDetail: { visitId: string };
+  VisitCorrection: { visitId: string };
+  RefusedRecord: { opId: string };
   LogEntry: { entryId: string } | undefined;
 
   // Physicians, route map and log

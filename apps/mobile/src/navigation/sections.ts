@@ -36,6 +36,7 @@ import { PromotionsScreen } from "@/screens/rep/PromotionsScreen";
 import { TodayScreen } from "@/screens/rep/TodayScreen";
 import { ApprovalsScreen } from "@/screens/supervisor/ApprovalsScreen";
 import { TeamScreen } from "@/screens/supervisor/TeamScreen";
+import { TeamLogScreen } from "@/screens/supervisor/TeamLogScreen";
 import type { SectionName } from "./routes";
 
 interface Section {
@@ -63,6 +64,7 @@ export const SECTIONS: Partial<Record<SectionName, Section>> = {
   Routes: { icon: Route, screen: () => RoutesScreen },
   Visits: { icon: ClipboardList, screen: () => VisitsScreen },
   Team: { icon: MapPinned, screen: () => TeamScreen },
+  TeamLog: { icon: NotebookPen, screen: () => TeamLogScreen },
   Approvals: { icon: UserCheck, screen: () => ApprovalsScreen, count: pendingPhysicianCount },
 
   // Administrator

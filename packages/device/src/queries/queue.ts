@@ -58,3 +58,12 @@ export async function failedOps(db: Reader): Promise<FailedOp[]> {
   }
   return failed;
 }
+
+const IS_REFUSED = "state = 'waiting' AND op = 'upsert' AND error IS NOT NULL";
+
+export const refusedChange = async (db: Reader, opId: string): Promise<PendingOp | undefined> =>
+  (await selectOps(db, `${IS_REFUSED} AND id = ?`, opId))[0];
+
+/** The earliest, since those after it may have been refused only because it was. */
+export const firstRefusedChangeOf = async (db: Reader, recordId: string): Promise<PendingOp | undefined> =>
+  (await selectOps(db, `${IS_REFUSED} AND record_id = ?`, recordId))[0];

@@ -22,6 +22,8 @@ export const deleteOf = (entity: DeletableEntity, recordId: string): Change => (
 
 /** The one way in which a record is written on the device: the record and its op, in one transaction. */
 export class Queue {
+  private beingCorrected: PendingOp | undefined;
+
   constructor(
     private readonly store: Store,
     private readonly clock: Clock,
@@ -30,7 +32,19 @@ export class Queue {
   ) {}
 
   async save<E extends Entity>(entity: E, recordId: string, payload: PayloadInput<E>): Promise<void> {
-    await this.commit(async () => upsertOf(entity, recordId, payload));
+    await this.commit(async (db) => {
+      const refused = await this.opCorrectedBy(db, entity, recordId);
+      if (!refused) return upsertOf(entity, recordId, payload);
+      // A physician's op carries only the changed fields, and the refused one may be the one that adds them.
+      const whole = entity === "physician" ? { ...refused.payload, ...payload } : payload;
+      await this.replace(db, refused, upsertOf(entity, recordId, whole));
+      return null;
+    });
+  }
+
+  /** Lets a record's ordinary form correct a refused op: its next `save` takes that op's place. */
+  amendOnNextSave(op: PendingOp): void {
+    this.beingCorrected = op;
   }
 
   async remove(entity: DeletableEntity, recordId: string): Promise<void> {
@@ -71,14 +85,7 @@ export class Queue {
   async amend<E extends Entity>(opId: string, entity: E, payload: PayloadInput<E>): Promise<void> {
     await this.store.write(async (db) => {
       const refused = await refusedOp(db, opId);
-      const change = upsertOf(entity, refused.recordId, payload);
-      await rebase(db, () =>
-        db.run(
-          ["queue"],
-          "UPDATE ops SET id = ?, payload = ?, attempts = 0, error = NULL, error_code = NULL WHERE id = ? AND entity = ?",
-          ...[this.newId(), JSON.stringify(change.payload), opId, entity],
-        ),
-      );
+      await this.replace(db, refused, upsertOf(entity, refused.recordId, payload));
     });
     this.onQueued();
   }
@@ -86,10 +93,31 @@ export class Queue {
   discard(opId: string): Promise<void> {
     return this.store.write(async (db) => {
       if (!(await isDiscardable(db, await refusedOp(db, opId)))) {
-        throw new Refusal("not_discardable", "A closed visit, and a new physician who has one, cannot be discarded");
+        throw new Refusal(
+          "not_discardable",
+          "A closed visit, its corrections and its new physician cannot be discarded",
+        );
       }
       await rebase(db, () => db.run(["queue"], "DELETE FROM ops WHERE id = ?", opId));
     });
+  }
+
+  private replace(db: Writer, refused: PendingOp, change: Change): Promise<void> {
+    return rebase(db, () =>
+      db.run(
+        ["queue"],
+        "UPDATE ops SET id = ?, payload = ?, attempts = 0, error = NULL, error_code = NULL WHERE id = ? AND entity = ?",
+        ...[this.newId(), JSON.stringify(change.payload), refused.id, change.entity],
+      ),
+    );
+  }
+
+  /** Only while it is still refused and still the record's latest, since a later op would undo the correction. */
+  private async opCorrectedBy(db: Writer, entity: Entity, recordId: string): Promise<PendingOp | undefined> {
+    const op = this.beingCorrected;
+    if (op?.recordId !== recordId || op.entity !== entity) return undefined;
+    const latest = (await selectOps(db, "state = 'waiting' AND record_id = ? AND entity = ?", recordId, entity)).at(-1);
+    return latest?.id === op.id && latest.error !== null ? latest : undefined;
   }
 }
 

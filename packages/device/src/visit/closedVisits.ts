@@ -1,4 +1,4 @@
-import { dayOf, later, type Outcome, Refusal, unitsIn } from "@fieldvisit/shared";
+import { dayOf, type Delivery, later, type Outcome, Refusal, unitsIn } from "@fieldvisit/shared";
 import { repLots } from "../queries/stock";
 import { upsertOf } from "../queue/Queue";
 import { assertDeliverable } from "./draft";
@@ -11,6 +11,21 @@ export interface CorrectionInput {
   reason?: string;
   voidDeliveryIds?: string[];
   add?: { stockLotId: string; qty: number }[];
+}
+
+/** A line is never edited: one whose lot or quantity has changed is voided, and added again as it should be. */
+export function sampleChanges(
+  before: readonly Delivery[],
+  after: readonly Delivery[],
+): { voidDeliveryIds: string[]; add: Delivery[] } {
+  const missingFrom =
+    (lines: readonly Delivery[]) =>
+    (line: Delivery): boolean =>
+      !lines.some(({ id, stockLotId, qty }) => id === line.id && stockLotId === line.stockLotId && qty === line.qty);
+  return {
+    voidDeliveryIds: before.filter(missingFrom(after)).map((line) => line.id),
+    add: after.filter(missingFrom(before)),
+  };
 }
 
 /** A stop that was never started needs no fix. The caller makes `visitId` once, so that a second tap adds nothing. */

@@ -12,7 +12,8 @@ export interface CorrectedVisit {
   movements: StockMovement[];
 }
 
-const everDelivered = (visit: Visit): Delivery[] => [
+/** Voided lines too. */
+export const everDelivered = (visit: Visit): Delivery[] => [
   ...visit.deliveries,
   ...visit.corrections.flatMap((correction) => correction.voided),
 ];

@@ -6,6 +6,8 @@ import { Button, Card, confirm, Inline, Row, Section, Text } from "@/components/
 import { useCommand } from "@/hooks/command";
 import { useDevice, useDeviceQuery } from "@/hooks/device";
 import { formatDateTime, translateSentence } from "@/i18n";
+import { useAppNavigation } from "@/navigation/routes";
+import { correctionRouteOf } from "./correctionRoute";
 
 function FailedOpCard({ op }: { op: FailedOp }): ReactNode {
   const { t } = useTranslation();
@@ -15,6 +17,12 @@ function FailedOpCard({ op }: { op: FailedOp }): ReactNode {
     const question = { title: t("sync.discardQuestion"), message: t("sync.discardWarning") };
     if (await confirm({ ...question, confirmLabel: t("sync.discard"), destructive: true })) await queue.discard(op.id);
   });
+  const navigation = useAppNavigation();
+  const destination = correctionRouteOf(op);
+  const correct = (): void => {
+    queue.amendOnNextSave(op);
+    if (destination) navigation.navigate(destination);
+  };
   const kind = t(`sync.entities.${op.entity}`);
   return (
     <Card>
@@ -27,6 +35,7 @@ function FailedOpCard({ op }: { op: FailedOp }): ReactNode {
       />
       <Text tone="danger">{translateSentence(op.error ?? "")}</Text>
       <Inline>
+        {destination && <Button label={t("correction.refused.correct")} onPress={correct} />}
         <Button variant="soft" label={t("sync.retry")} busy={retry.busy} onPress={retry.run} />
         {op.discardable && <Button variant="plain" tone="danger" label={t("sync.discard")} onPress={discard.run} />}
       </Inline>

@@ -1,4 +1,3 @@
-import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -8,7 +7,7 @@ import { Notice } from "./Notice";
 import { ErrorState, Skeleton } from "./States";
 
 interface QueryViewProps<Data> {
-  query: Pick<UseQueryResult<Data, unknown>, "data" | "error" | "refetch">;
+  query: { data: Data | undefined; error: unknown; refetch: () => unknown };
   /** Shown for `null` or an empty array. */
   empty?: ReactNode;
   /** Gives the skeleton and the error margins, in a screen that does not scroll. */

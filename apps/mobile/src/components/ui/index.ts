@@ -20,6 +20,7 @@ export { ProgressBar, ProgressRing } from "./Progress";
 export { QuantityStepper } from "./QuantityStepper";
 export { QueryView } from "./QueryView";
 export { ReorderList } from "./ReorderList";
+export { RecordLoader } from "./RecordLoader";
 export { Row } from "./Row";
 export { Screen, ScreenAccessory } from "./Screen";
 export { Section } from "./Section";

@@ -5,6 +5,7 @@ import Megaphone from "lucide-react-native/icons/megaphone";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useMaterialPill } from "@/components/promotions/materialPill";
 import { IconButton, Row, Section } from "@/components/ui";
 import { useDevice } from "@/hooks/device";
 import { useDraft } from "@/hooks/openVisit";
@@ -16,6 +17,7 @@ function PromotionLine({ promotion, isNew }: { promotion: Promotion; isNew: bool
   const navigation = useAppNavigation();
   const { visit } = useDevice();
   const presented = useDraft((draft) => draft.promotions.some(({ id }) => id === promotion.id));
+  const material = useMaterialPill(promotion.materialUrl);
   const until = t("visit.promotions.until", { day: formatDay(promotion.endDate, "short") });
   return (
     <Row
@@ -23,6 +25,7 @@ function PromotionLine({ promotion, isNew }: { promotion: Promotion; isNew: bool
       tone={presented ? "success" : "accent"}
       title={promotion.title}
       detail={presented ? t("visit.promotions.presented") : isNew ? `${t("visit.promotions.new")} · ${until}` : until}
+      pill={presented ? undefined : material}
       onPress={() => navigation.navigate("Promotion", { promotionId: promotion.id })}
       action={
         presented && (

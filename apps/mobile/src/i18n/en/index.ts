@@ -1,6 +1,7 @@
 export { account } from "./account";
 export { admin } from "./admin";
 export { common } from "./common";
+export { correction } from "./correction";
 export { erp } from "./erp";
 export { files } from "./files";
 export { fix } from "./fix";
@@ -20,4 +21,5 @@ export { sharing } from "./sharing";
 export { sync } from "./sync";
 export { today } from "./today";
 export { visit } from "./visit";
+export { visitDetail } from "./visitDetail";
 export { visitRecord } from "./visitRecord";

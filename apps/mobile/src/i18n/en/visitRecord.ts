@@ -38,7 +38,6 @@ export const visitRecord = {
     sent: "Sent",
     sentMeaning: "The server has this record.",
     refused: "Refused by the server",
-    refusedMeaning:
-      "{{reason}}. It is kept on this device and tried again. If it keeps failing, correct it in Settings.",
+    refusedMeaning: "{{reason}}. It is kept on this device and tried again. Open the visit to correct it.",
   },
 } as const;

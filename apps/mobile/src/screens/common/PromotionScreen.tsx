@@ -4,7 +4,7 @@ import Megaphone from "lucide-react-native/icons/megaphone";
 import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Presentation } from "@/components/promotions/Presentation";
-import { EmptyState, QueryView, Screen } from "@/components/ui";
+import { RecordLoader } from "@/components/ui";
 import { useDevice, useDeviceQuery } from "@/hooks/device";
 import { useMaterialDownloads } from "@/hooks/materials";
 import type { ScreenProps } from "@/navigation/routes";
@@ -23,12 +23,13 @@ export function PromotionScreen({ route, navigation }: ScreenProps<"Promotion">)
     visit.edit((draft) => (isRunning(promotion, draft.localDate) ? withPromotion(draft, promotion) : draft));
   }, [openedFromVisit, promotion, navigation, visit]);
 
-  if (promotion) return <Presentation promotion={promotion} onClose={() => navigation.goBack()} />;
   return (
-    <Screen title={t("promotions.overline")}>
-      <QueryView query={query} empty={<EmptyState icon={Megaphone} title={t("promotions.gone")} />}>
-        {() => null}
-      </QueryView>
-    </Screen>
+    <RecordLoader
+      query={query}
+      title={t("promotions.overline")}
+      missing={{ icon: Megaphone, title: t("promotions.gone") }}
+    >
+      {(shown) => <Presentation promotion={shown} onClose={() => navigation.goBack()} />}
+    </RecordLoader>
   );
 }

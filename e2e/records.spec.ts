@@ -1,0 +1,101 @@
+import { randomUUID } from "node:crypto";
+import type { Page } from "@playwright/test";
+import { expectAccessible } from "./support/accessibility";
+import { button, cutApi, openSection, shown, signIn } from "./support/app";
+import { today } from "./support/company";
+import { expect, test } from "./support/fixtures";
+
+const TWO_PAGES = `%PDF-1.4
+1 0 obj<</Type/Catalog/Pages 2 0 R>>endobj
+2 0 obj<</Type/Pages/Kids[3 0 R 4 0 R]/Count 2>>endobj
+${[3, 4].map((n) => `${n} 0 obj<</Type/Page/Parent 2 0 R/MediaBox[0 0 200 280]>>endobj`).join("\n")}
+trailer<</Root 1 0 R>>`;
+
+/** On a tablet, at 320 points with text at 200%, and back on a phone. */
+async function expectToHold(page: Page) {
+  for (const [width, fontSize] of [
+    [820, ""],
+    [320, "200%"],
+    [390, ""],
+  ] as const) {
+    await page.setViewportSize({ width, height: 844 });
+    await page.evaluate((size) => (document.documentElement.style.fontSize = size), fontSize);
+    await expect.poll(() => page.evaluate(() => document.documentElement.scrollWidth)).toBeLessThanOrEqual(width);
+  }
+  await expectAccessible(page);
+}
+
+test("material is shown page by page after a restart offline", async ({ page, company }) => {
+  const { materialUrl } = await company.admin.call("/materials", new TextEncoder().encode(TWO_PAGES));
+  const period = { startDate: today(), endDate: today(1) };
+  await company.admin.save("promotion", { title: "Leaflet", productIds: [], description: "", ...period, materialUrl });
+  await signIn(page, (await company.team()).rep);
+  await openSection(page, "Promotions");
+  await expect(button(page, /^Leaflet,.*Ready offline/s)).toBeVisible();
+  await cutApi(page);
+  await page.reload();
+  await button(page, /^Leaflet,/).click();
+  const pageImage = (number) => page.getByRole("img", { name: `Leaflet, page ${number} of 2` }).first();
+  await expect(pageImage(1)).toBeVisible();
+  await button(page, "Next page").click();
+  await expect(pageImage(2)).toBeVisible();
+  await page.keyboard.press("ArrowLeft");
+  await expect(pageImage(1)).toBeVisible();
+  await page.mouse.move(320, 420);
+  await page.mouse.down();
+  await page.mouse.move(80, 420, { steps: 10 });
+  await page.mouse.up();
+  await expect(pageImage(2)).toBeVisible();
+  await button(page, "Zoom in").click();
+  await expect.poll(async () => (await pageImage(2).boundingBox())?.width).toBeGreaterThan(600);
+  await expectToHold(page);
+  await button(page, "About this promotion").click();
+  await expectToHold(page);
+});
+
+test("a quantity is corrected offline, with a reason, and the original stays", async ({ page, company }) => {
+  const { rep } = await company.team();
+  const stockLotId = await company.allocate(rep, await company.product("Correctol"));
+  const deliveries = [{ id: randomUUID(), stockLotId, qty: 3 }];
+  await company.pastVisit(rep, await company.physician("Dr. Record"), { deliveries });
+  await signIn(page, rep);
+  const mend = await cutApi(page);
+  await openSection(page, "Inventory");
+  await expect(shown(page, "7 units")).toBeVisible();
+  await page.getByRole("tab", { name: "History" }).click();
+  await button(page, /^Correctol, Delivery/).click();
+  await button(page, "Correct visit").click();
+  await button(page, /^Decrease Quantity/).click();
+  await button(page, "Save correction").click();
+  await expect(shown(page, "Give a reason for changing the samples")).toBeVisible();
+  await expectToHold(page);
+  await button(page, "Wrong quantity").click();
+  await button(page, "Save correction").click();
+  await expect(page.getByTestId("correction")).toContainText(/Voided.*× 3.*Added.*× 2/);
+
+  await page.reload();
+  await expect(shown(page, "Saved on this device")).toBeVisible();
+  await expect(page.getByTestId("receipt")).toContainText("× 3");
+  await expectToHold(page);
+  await mend();
+  await page.reload();
+  await expect(shown(page, "The server has this record")).toBeVisible();
+  expect((await rep.records()).lots).toMatchObject([{ qtyOnHand: 8 }]);
+});
+
+test("a log entry is written, read by the supervisor and deleted", async ({ page, otherPage, company }) => {
+  const { rep, supervisor } = await company.team();
+  await signIn(page, rep);
+  await openSection(page, "Log");
+  await button(page, "Add entry").click();
+  await page.getByLabel("What happened").fill("Parking, 4 euros");
+  await button(page, "Save").click();
+  await signIn(otherPage, supervisor);
+  await openSection(otherPage, "Team log");
+  await expect(shown(otherPage, "Parking, 4 euros")).toBeVisible();
+
+  await button(page, /Parking, 4 euros/).click();
+  await button(page, "Delete entry").click();
+  await button(page, "Delete").click();
+  await expect(shown(page, "No entries yet")).toBeVisible();
+});

@@ -1,0 +1,34 @@
+import { NOW, TODAY } from "@fieldvisit/api/testing";
+import { randomUUID } from "node:crypto";
+import { expect, it } from "vitest";
+import { amendRefusedVisit, firstRefusedChangeOf, pendingCount } from "../src";
+import { errorResponse, online } from "./support/calls";
+import { useRep } from "./useRep";
+
+const { company, syncedPhone, serverStock, addLogEntry } = useRep();
+
+it("a refused visit goes through once its quantity is put right", async () => {
+  const { device } = await syncedPhone();
+  const [id, line] = [randomUUID(), { id: randomUUID(), stockLotId: company.lotId, qty: 50 }];
+  await device.queue.save("visit", id, company.completed({ deliveries: [line] }));
+  await device.sync.now();
+  const op = await device.read(firstRefusedChangeOf, id);
+  if (op?.entity !== "visit" || op.op !== "upsert") throw new Error("The visit was not refused");
+  await amendRefusedVisit(device, op, { physicianId: company.physicianId, deliveries: [{ ...line, qty: 5 }] });
+  await device.sync.now();
+  expect([await serverStock(), await device.read(pendingCount)]).toEqual([5, 0]);
+});
+
+it("a record's own form replaces the refused op that it was opened to correct", async () => {
+  const phone = await syncedPhone();
+  const { device } = phone;
+  const id = await addLogEntry(phone);
+  phone.network = async (call) => (call.path === "/ops" ? errorResponse(500) : call.deliver());
+  await device.sync.now();
+  device.queue.amendOnNextSave((await device.read(firstRefusedChangeOf, id))!);
+  await device.queue.save("logEntry", id, { date: TODAY, type: "note", text: "Toll", updatedAt: NOW });
+  expect(await device.read(pendingCount)).toBe(1);
+  phone.network = online;
+  await device.sync.now();
+  expect((await company.rep.pullAll()).logEntries).toMatchObject([{ text: "Toll" }]);
+});
