@@ -99,3 +99,60 @@ test("a log entry is written, read by the supervisor and deleted", async ({ page
   await button(page, "Delete").click();
   await expect(shown(page, "No entries yet")).toBeVisible();
 });
+
+test("a promotion is marked when shown in a visit, and the mark can be undone", async ({ page, company }) => {
+  const { rep } = await company.team();
+  const productIds = [await company.product("Showatin")];
+  const description = "Once a day, with or without food.";
+  await company.admin.save("promotion", {
+    title: "Spring",
+    productIds,
+    description,
+    startDate: today(),
+    endDate: today(1),
+  });
+  await company.route(rep, [await company.physician("Dr. Audience")]);
+  await page.emulateMedia({ colorScheme: "dark" });
+  await signIn(page, rep);
+  await button(page, /^Start(?! day)/)
+    .first()
+    .click();
+  await button(page, /^Spring,/).click();
+  await expect(shown(page, description)).toBeVisible();
+  await expectAccessible(page);
+  await button(page, "Close").click();
+  await button(page, /^Undo.*Spring/).click();
+  await expect(button(page, /^Undo.*Spring/)).toBeHidden();
+});
+
+test("a refused visit is given another physician and sent again", async ({ page, company }) => {
+  const { rep } = await company.team();
+  const [wrongId, rightId] = [await company.physician("Dr. Mistaken"), await company.physician("Dr. Intended")];
+  await company.route(rep, [wrongId]);
+  // The server refuses the visit as it would after being restored from a backup that lacks the physician.
+  await page.route("**/ops", (route) =>
+    route.continue({ postData: route.request().postData()?.replaceAll(wrongId, randomUUID()) }),
+  );
+  await page.emulateMedia({ colorScheme: "dark" });
+  await signIn(page, rep);
+  await button(page, /^Start(?! day)/)
+    .first()
+    .click();
+  await page.getByRole("radio", { name: "Neutral" }).click();
+  await button(page, "End visit").click();
+  await expect(shown(page, "Refused by the server")).toBeVisible();
+  await page.goto(`${company.url}/app/more/settings`);
+  await expect(async () => {
+    await button(page, "Sync").click();
+    await expect(button(page, "Correct")).toBeVisible({ timeout: 500 });
+  }).toPass();
+  await expect(button(page, "Discard")).toBeHidden();
+  await button(page, "Correct").click();
+  await button(page, /^Physician/).click();
+  await page
+    .getByRole("dialog")
+    .getByRole("button", { name: /Dr\. Intended/ })
+    .click();
+  await button(page, "Send again").click();
+  await expect.poll(async () => (await rep.records()).visits).toMatchObject([{ physicianId: rightId }]);
+});
