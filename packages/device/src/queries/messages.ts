@@ -15,14 +15,19 @@ export async function unreadCount(db: Reader): Promise<number> {
 
 /** The most recent first. */
 export async function conversations(db: Reader): Promise<Conversation[]> {
-  // SQLite takes `doc` from the row that holds the maximum.
+  // Two index look-ups for each person, however many messages there are. A refused message's recipient may be out of view.
   const rows = await db.rows<{ userId: string; doc: string; unread: number }>(
     ["messages"],
-    `SELECT iif(from_id = ?, to_id, from_id) AS userId, doc, max(created_at) AS latest,
-       sum(to_id = ? AND read_at IS NULL) AS unread
-     FROM messages GROUP BY userId ORDER BY latest DESC`,
-    db.userId,
-    db.userId,
+    `WITH people(id) AS (
+       SELECT id FROM users UNION SELECT payload ->> 'toUserId' FROM ops WHERE state = 'waiting' AND entity = 'message'
+     )
+     SELECT people.id AS userId, doc, max(created_at) AS latest,
+       (SELECT count(*) FROM messages WHERE to_id = ? AND from_id = people.id AND read_at IS NULL) AS unread
+     FROM people CROSS JOIN messages ON messages.rowid IN (
+       (SELECT rowid FROM messages WHERE from_id = people.id AND to_id = ? ORDER BY created_at DESC LIMIT 1),
+       (SELECT rowid FROM messages WHERE from_id = ? AND to_id = people.id ORDER BY created_at DESC LIMIT 1))
+     GROUP BY people.id ORDER BY latest DESC`,
+    ...[db.userId, db.userId, db.userId],
   );
   const users = await db.byId(
     "users",
@@ -38,7 +43,10 @@ export async function conversations(db: Reader): Promise<Conversation[]> {
 
 async function writableAmong(db: Reader, users: User[]): Promise<User[]> {
   const me = await db.me();
-  const senders = await db.rows<{ id: string }>(["messages"], "SELECT DISTINCT from_id AS id FROM messages");
+  const senders = await db.rows<{ id: string }>(
+    ["messages"],
+    "SELECT id FROM users WHERE EXISTS (SELECT 1 FROM messages WHERE from_id = users.id)",
+  );
   const hasWritten = new Set(senders.map(({ id }) => id));
   return users.filter((user) => user.active && mayMessage(me, user, hasWritten.has(user.id)));
 }
@@ -63,18 +71,18 @@ export interface Thread {
 }
 
 export async function threadWith(db: Reader, userId: string, limit: number): Promise<Thread> {
-  const pair = "from_id = ? AND to_id = ?";
-  const newest = "ORDER BY created_at DESC, id DESC LIMIT ?";
-  const page = await db.list(
-    "messages",
-    `WHERE ${pair} OR ${pair} ${newest}`,
-    userId,
-    db.userId,
-    db.userId,
-    userId,
-    limit + 1,
-  );
-  const [lastUnread] = await db.list("messages", `WHERE ${pair} AND read_at IS NULL ${newest}`, userId, db.userId, 1);
+  const newest = (from: string, to: string, count: number, condition = "true"): Promise<Message[]> =>
+    db.list(
+      "messages",
+      `WHERE from_id = ? AND to_id = ? AND ${condition} ORDER BY created_at DESC LIMIT ?`,
+      from,
+      to,
+      count,
+    );
+  // Each direction on its own, so that both stop at the limit within the index.
+  const page = [...(await newest(userId, db.userId, limit + 1)), ...(await newest(db.userId, userId, limit + 1))];
+  page.sort((first, second) => (first.createdAt + first.id < second.createdAt + second.id ? 1 : -1));
+  const [lastUnread] = await newest(userId, db.userId, 1, "read_at IS NULL");
   const waiting = await db.rows<{ recordId: string; opId: string; error: string | null }>(
     ["queue"],
     "SELECT record_id AS recordId, id AS opId, error FROM ops WHERE state = 'waiting' AND entity = 'message'",

@@ -13,6 +13,7 @@ const MIGRATIONS = [
     status TEXT AS (doc ->> 'status') STORED,
     specialty TEXT AS (doc ->> 'specialty') STORED);
   CREATE INDEX physicians_by_name ON physicians (search_key, status, specialty);
+  CREATE INDEX pending_physicians ON physicians (search_key) WHERE status = 'pending';
 
   CREATE TABLE lots (id TEXT PRIMARY KEY, doc TEXT NOT NULL, rep_id TEXT AS (doc ->> 'repId') STORED);
   CREATE INDEX lots_by_rep ON lots (rep_id);
