@@ -1,5 +1,5 @@
 import { sales } from "@fieldvisit/db";
-import { achievement, dashboardReply, field, shiftDay, unitsIn } from "@fieldvisit/shared";
+import { achievement, type Dashboard, dashboardReply, field, shiftDay, unitsIn } from "@fieldvisit/shared";
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { line, NOW, TODAY, upsertOp } from "./support";
@@ -165,4 +165,16 @@ test("visits and movements are listed newest first, 200 a page", async () => {
     await count("from=2027-03-08&to=2027-03-08"),
     await count(`physicianId=${c.lotId}`),
   ]).toEqual([4, 83, 0]);
+});
+
+test("a large company's dashboard has each representative once, in order of name", async () => {
+  const names = Array.from({ length: 60 }, (_, index) => `Hire ${100 + index}`);
+  for (const name of names.toReversed()) await api.addUser("rep", { name });
+  await c.rep.put("visit", c.completed());
+  const { reps } = await c.admin.get<Dashboard>(`/reports/dashboard?from=${TODAY}&to=${TODAY}`);
+  expect(reps.map((rep) => rep.name)).toEqual([
+    ...names,
+    ...[c.rep, c.teammate, c.outsider].map(({ user }) => user.name).sort(),
+  ]);
+  expect(reps.filter((rep) => rep.visits > 0)).toMatchObject([{ repId: c.rep.id, visits: 1 }]);
 });

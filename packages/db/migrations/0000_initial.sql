@@ -256,6 +256,7 @@ CREATE INDEX "objectives_rep_id_tick_index" ON "objectives" USING btree ("rep_id
 CREATE INDEX "pings_at_index" ON "pings" USING btree ("at");--> statement-breakpoint
 CREATE INDEX "routes_tick_index" ON "routes" USING btree ("tick");--> statement-breakpoint
 CREATE INDEX "routes_rep_id_tick_index" ON "routes" USING btree ("rep_id","tick");--> statement-breakpoint
+CREATE INDEX "routes_figures_index" ON "routes" USING btree ("rep_id","date","planned_stops","completed_stops");--> statement-breakpoint
 CREATE INDEX "visits_rep_id_tick_index" ON "visits" USING btree ("rep_id","tick");--> statement-breakpoint
 CREATE INDEX "visits_local_date_index" ON "visits" USING btree ("local_date");--> statement-breakpoint
 CREATE INDEX "visits_physician_id_index" ON "visits" USING btree ("physician_id");--> statement-breakpoint

@@ -14,7 +14,6 @@ export interface Database {
   close(): Promise<void>;
 }
 
-export type Engine = Omit<Database, "notify">;
 export type ErrorReporter = (error: unknown) => void;
 
 /** The rows of a raw query. Both engines give `bigint` as a number, and `numeric`, dates and times as text. */

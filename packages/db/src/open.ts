@@ -1,5 +1,4 @@
-import { sql } from "drizzle-orm";
-import type { Database, Engine, ErrorReporter } from "./database";
+import type { Database, ErrorReporter } from "./database";
 import { openFolder, openInMemory } from "./engines/embedded";
 import { openPostgres } from "./engines/postgres";
 import { migrate } from "./migrate";
@@ -9,7 +8,7 @@ export type DatabaseOptions = ({ url: string } | { folder: string } | { memory: 
   onError?: ErrorReporter;
 };
 
-async function openEngine({ onError = () => undefined, ...where }: DatabaseOptions): Promise<Engine> {
+async function openEngine({ onError = () => undefined, ...where }: DatabaseOptions): Promise<Database> {
   if ("url" in where) return openPostgres(where.url, onError);
   return "folder" in where ? openFolder(where.folder, onError) : openInMemory();
 }
@@ -23,10 +22,5 @@ export async function openDatabase(options: DatabaseOptions): Promise<Database> 
     await engine.close();
     throw error;
   }
-  return {
-    ...engine,
-    notify: async (channel, payload) => {
-      await engine.db.execute(sql`select pg_notify(${channel}, ${payload})`);
-    },
-  };
+  return engine;
 }

@@ -1,4 +1,4 @@
-import { type Db, objectives, products, routes, sales, users, visits } from "@fieldvisit/db";
+import { type Db, objectives, products, queryRows, routes, sales, users, visits } from "@fieldvisit/db";
 import {
   type Dashboard,
   type DashboardQuery,
@@ -15,6 +15,10 @@ import { repScope, type Viewer } from "../lib/scope";
 import type { Services } from "../lib/services";
 import { isoText } from "../lib/sql";
 import { jsonArray, jsonRows } from "../store/tables";
+
+// Each part holds one of the pool's ten connections.
+const MAX_PARTS = 4;
+const MIN_REPS_PER_PART = 50;
 
 type Totals = Omit<RepFigures, "visitTarget" | "routeEffectiveness" | "objectives">;
 type RepObjective = RepFigures["objectives"][number] & { repId: string };
@@ -47,7 +51,7 @@ function totalsOf(db: Db, viewer: Viewer, { from, to, repId }: DashboardQuery, t
             select coalesce(sum(planned_stops), 0) as "plannedStops", coalesce(sum(completed_stops), 0) as "completedStops"
             from ${routes} where routes.rep_id = users.id and date between ${from} and ${earlier(to, today)}
           ) planned
-        where ${repScope(viewer, users.id, repId)} and has_been_rep
+        where ${repScope(viewer, users.id, repId)}
           -- Someone who has left or been promoted appears only in the periods that they worked.
           and (role = 'rep' and active or done.visits > 0 or "plannedStops" > 0 or ${repId !== undefined})
         order by name, users.id`,
@@ -88,16 +92,22 @@ function salesOf(db: Db, viewer: Viewer, { from, to, repId }: DashboardQuery): P
   );
 }
 
-export async function dashboard(
-  { database: { db }, now }: Services,
-  viewer: Viewer,
-  query: DashboardQuery,
-): Promise<Dashboard> {
-  const [totals, goals, salesFigures] = await Promise.all([
-    totalsOf(db, viewer, query, query.today ?? dayOf(now())),
-    objectivesOf(db, viewer, query),
-    salesOf(db, viewer, query),
-  ]);
+/** The viewer's representatives in order of name, in parts that PostgreSQL can add up side by side. */
+async function partsOf(db: Db, viewer: Viewer, { repId }: DashboardQuery): Promise<Viewer[]> {
+  const reps = await queryRows<{ id: string }>(
+    db,
+    sql`select id from ${users} where ${repScope(viewer, users.id, repId)} and has_been_rep order by name, id`,
+  );
+  const size = Math.max(MIN_REPS_PER_PART, Math.ceil(reps.length / MAX_PARTS));
+  return Array.from({ length: Math.ceil(reps.length / size) }, (_, part) => ({
+    ...viewer,
+    repIds: reps.slice(part * size, (part + 1) * size).map(({ id }) => id),
+  }));
+}
+
+async function figuresOf(db: Db, viewer: Viewer, query: DashboardQuery, today: string): Promise<RepFigures[]> {
+  const totals = await totalsOf(db, viewer, query, today);
+  const goals = await objectivesOf(db, viewer, query);
   const reps = new Map<string, RepFigures>();
   for (const rep of totals) {
     const effectiveness = routeEffectiveness(rep.completedStops, rep.plannedStops);
@@ -114,5 +124,19 @@ export async function dashboard(
     prorated.set(key, share);
     rep.visitTarget += share;
   }
-  return { reps: [...reps.values()], sales: salesFigures };
+  return [...reps.values()];
+}
+
+export async function dashboard(
+  { database: { db }, now }: Services,
+  viewer: Viewer,
+  query: DashboardQuery,
+): Promise<Dashboard> {
+  const today = query.today ?? dayOf(now());
+  const parts = await partsOf(db, viewer, query);
+  const [salesFigures, ...figures] = await Promise.all([
+    salesOf(db, viewer, query),
+    ...parts.map((part) => figuresOf(db, part, query, today)),
+  ]);
+  return { reps: figures.flat(), sales: salesFigures };
 }

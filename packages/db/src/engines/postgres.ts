@@ -1,6 +1,6 @@
 import { drizzle } from "drizzle-orm/node-postgres";
 import pg from "pg";
-import type { Db, Engine, ErrorReporter } from "../database";
+import type { Database, Db, ErrorReporter } from "../database";
 
 const RECONNECT_MS = 1000;
 const UNAVAILABLE_CODE = /^(08...|57P0.|53300|25P03|ECONN\w+|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E(HOST|NET)UNREACH)$/;
@@ -22,8 +22,8 @@ export function isUnavailable(error: unknown): boolean {
 async function keepListening(
   config: pg.ClientConfig,
   onError: ErrorReporter,
-  ...[channel, onPayload, onReconnect]: Parameters<Engine["listen"]>
-): ReturnType<Engine["listen"]> {
+  ...[channel, onPayload, onReconnect]: Parameters<Database["listen"]>
+): ReturnType<Database["listen"]> {
   let client: pg.Client;
   let retry: NodeJS.Timeout | undefined;
   let stopped = false;
@@ -52,7 +52,7 @@ async function keepListening(
   };
 }
 
-export function openPostgres(url: string, onError: ErrorReporter): Engine {
+export function openPostgres(url: string, onError: ErrorReporter): Database {
   const config: pg.ClientConfig = {
     connectionString: url,
     connectionTimeoutMillis: 30_000,
@@ -76,6 +76,7 @@ export function openPostgres(url: string, onError: ErrorReporter): Engine {
   return {
     db: Object.assign(drizzle(pool), { transaction }),
     engine: "postgres",
+    notify: async (channel, payload) => void (await pool.query("select pg_notify($1, $2)", [channel, payload])),
     listen: async (...args) => {
       const stop = await keepListening(config, onError, ...args);
       listeners.push(stop);

@@ -77,7 +77,13 @@ export const routes = pgTable(
     plannedStops: integer("planned_stops").notNull(),
     completedStops: integer("completed_stops").notNull(),
   },
-  (table) => [unique().on(table.repId, table.date), index().on(table.tick), index().on(table.repId, table.tick)],
+  (table) => [
+    unique().on(table.repId, table.date),
+    index().on(table.tick),
+    index().on(table.repId, table.tick),
+    // As for visits, the dashboard never reads the table.
+    index("routes_figures_index").on(table.repId, table.date, table.plannedStops, table.completedStops),
+  ],
 );
 
 export const objectives = pgTable(
