@@ -82,3 +82,17 @@ test("history is sent while its date or its last change is within the role's win
   api.setTime("2028-08-01T00:00:00Z");
   expect(await held(c.rep)).toEqual([0, 0, 0, 1]);
 });
+
+test("ops sent with a cursor bring back the page that follows them, unless it is long", async () => {
+  const { cursor: since } = await c.rep.pull();
+  const send = async (...ops) => {
+    const body = { sentAt: NOW, since, ops: ops.map((op) => ({ ...op, createdAt: NOW })) };
+    return (await c.rep.request("POST", "/ops", body)).json();
+  };
+  const { page } = await send(upsertOp("visit", c.completed({ deliveries: [line(c.lotId, 2)] })));
+  expect(page).toEqual(await c.rep.pull(since));
+  expect(page.changes.lots).toMatchObject([{ qtyOnHand: 8 }]);
+
+  const long = times(7, () => upsertOp("visit", c.completed({ note: "n".repeat(10_000) })));
+  expect(await send(...long)).toEqual({ results: long.map(({ id }) => ({ id, ok: true })) });
+});

@@ -69,7 +69,7 @@ test.for(["drops", "goes dead"])(
     else expect(phone.clock.runNextTimer()).toBe(ACK_TIMEOUT_MS);
     await phone.idle();
 
-    expect([socket.closed, paths()]).toEqual([true, ["/ops", "/sync"]]);
+    expect([socket.closed, paths()]).toEqual([true, ["/ops"]]);
     expect(await device.read(pendingCount)).toBe(0);
     expect((await company.supervisor.pullAll()).messages).toHaveLength(1);
   },

@@ -48,7 +48,7 @@ describe("sending", () => {
     phone.network = async (call) =>
       call.ops.some((op) => op.recordId === culprit) ? errorResponse(status) : call.deliver();
     await phone.device.sync.now();
-    expect(phone.calls.map((call) => call.ops.length)).toEqual([4, 2, 1, 1, 2, 0]);
+    expect(phone.calls.map((call) => call.ops.length)).toEqual([4, 2, 1, 1, 2]);
     expect(await serverStock()).toBe(7);
     expect(await phone.device.read(unsentRecords)).toEqual({ [culprit]: { error: expect.any(String) } });
   });

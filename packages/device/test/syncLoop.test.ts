@@ -134,7 +134,7 @@ describe("the session", () => {
     await recordVisit(phone);
     api.setTime(minutesLater(20));
     await phone.device.sync.now();
-    expect(paths(phone)).toEqual(["/ops", "/auth/refresh", "/ops", "/sync"]);
+    expect(paths(phone)).toEqual(["/ops", "/auth/refresh", "/ops"]);
   });
 
   it("is refreshed once for requests that fail together", async () => {
@@ -171,5 +171,24 @@ describe("the session", () => {
   it("is refused in the server's own words", async () => {
     const server = { url: api.url, fetch: api.fetch, clock: (await syncedPhone()).clock };
     await expect(signIn(server, company.rep.user.email, "wrong")).rejects.toThrow("E-mail or password incorrect");
+  });
+});
+
+describe("a closed visit", () => {
+  it("takes one request to send it and to learn what else has changed", async () => {
+    const phone = await syncedPhone();
+    await recordVisit(phone, 2);
+    await company.allocate(company.rep, 5);
+    await phone.device.sync.now();
+    expect([paths(phone), await stockOn(phone), await serverStock()]).toEqual([["/ops"], 13, 13]);
+  });
+
+  it("is flushed to disk, even after bookkeeping that was not", async () => {
+    const phone = await syncedPhone();
+    const flushLevel = async () => (await phone.disk.sql.getAllAsync("PRAGMA synchronous", []))[0];
+    await phone.device.sync.now();
+    expect(await flushLevel()).toEqual({ synchronous: 1 });
+    await recordVisit(phone, 2);
+    expect(await flushLevel()).toEqual({ synchronous: 2 });
   });
 });

@@ -6,15 +6,29 @@ import {
   opEnvelope,
   opsReply,
   opsRequest,
+  syncPage,
 } from "@fieldvisit/shared";
 import * as z from "zod";
 import { ApiError, signInAgain } from "../lib/errors";
+import { jsonText } from "../lib/jsonText";
 import { bearer, createRouter, errorResponses, json, jsonBody } from "../lib/openapi";
+import type { AppEnv } from "../lib/services";
 import { signedIn } from "../middleware/auth";
 import { limitBody, readJson } from "../middleware/limits";
 import { applyOps } from "../ops/apply";
+import { pullPage } from "../sync/pull";
 
 const tooManyOps = z.object({ ops: z.custom((ops) => Array.isArray(ops) && ops.length > MAX_OPS_PER_BATCH) });
+
+// A longer page would hold up the results on a weak link.
+const MAX_PAGE_CHARACTERS = 64_000;
+
+/** The ops are on disk by now, so a page that fails must not fail their reply: the sender's own pull will report it. */
+async function pageAfterOps({ services, viewer }: AppEnv["Variables"], since: string): Promise<string | undefined> {
+  // The clock has moved since the viewer was loaded.
+  const page = await pullPage(services, { ...viewer, latestTick: Infinity }, since).catch(() => undefined);
+  return page && page.length <= MAX_PAGE_CHARACTERS ? page : undefined;
+}
 
 export const opsRoutes = createRouter();
 
@@ -25,7 +39,10 @@ opsRoutes.openAPIRegistry.registerPath({
   summary: "Apply queued ops in order",
   security: bearer,
   request: { body: jsonBody(opsRequest.extend({ ops: z.array(opEnvelope).max(MAX_OPS_PER_BATCH) })) },
-  responses: { 200: json(opsReply, "A result for each op, in order"), ...errorResponses },
+  responses: {
+    200: json(opsReply.extend({ page: syncPage.optional() }), "A result for each op, in order"),
+    ...errorResponses,
+  },
 });
 
 opsRoutes.post("/ops", signedIn(), limitBody(MAX_BATCH_BYTES), async (context) => {
@@ -40,5 +57,7 @@ opsRoutes.post("/ops", signedIn(), limitBody(MAX_BATCH_BYTES), async (context) =
   if (request.epoch !== undefined && request.epoch !== viewer.epoch) {
     throw new ApiError(409, EPOCH_CHANGED, "Your role, your team or the server's data has changed. Sync again");
   }
-  return context.json({ results: await applyOps(services, viewer, request.ops, request.sentAt) });
+  const results = await applyOps(services, viewer, request.ops, request.sentAt);
+  const page = request.since && (await pageAfterOps(context.var, request.since));
+  return jsonText(context, `{"results":${JSON.stringify(results)}${page ? `,"page":${page}` : ""}}`);
 });

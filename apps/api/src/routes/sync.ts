@@ -1,6 +1,7 @@
 import { field, syncPage } from "@fieldvisit/shared";
 import { createRoute } from "@hono/zod-openapi";
 import * as z from "zod";
+import { jsonText } from "../lib/jsonText";
 import { bearer, createRouter, errorResponses, json } from "../lib/openapi";
 import { signedIn } from "../middleware/auth";
 import { pullPage } from "../sync/pull";
@@ -20,6 +21,6 @@ syncRoutes.openapi(
   async (context) => {
     const page = await pullPage(context.var.services, context.var.viewer, context.req.valid("query").since);
     // The route's type asks for an object, but the database has already written the JSON.
-    return context.body(page, 200, { "Content-Type": "application/json" }) as never;
+    return (await jsonText(context, page)) as never;
   },
 );

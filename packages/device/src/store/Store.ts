@@ -5,6 +5,14 @@ import { Writer } from "./Writer";
 
 export type ChangeListener = (topics: ReadonlySet<Topic>) => void;
 
+interface WriteOptions {
+  /**
+   * False for bookkeeping that the next sync would do again. It still survives a killed app, but a flat battery can
+   * take it back, whole, until the next write is flushed.
+   */
+  flush: boolean;
+}
+
 /** All access goes through one lock: overlapping transactions on one expo-sqlite connection are not atomic. */
 export class Store {
   private readonly lock = new Mutex();
@@ -20,9 +28,12 @@ export class Store {
   }
 
   /** Goes ahead of waiting reads, which would otherwise be stale as soon as they were answered. */
-  async write<Result>(change: (db: Writer) => Promise<Result>): Promise<Result> {
+  async write<Result>(
+    change: (db: Writer) => Promise<Result>,
+    options: WriteOptions = { flush: true },
+  ): Promise<Result> {
     const writer = new Writer(this.sql, this.userId);
-    const result = await this.lock.runExclusive(() => this.inTransaction(() => change(writer)), 1);
+    const result = await this.lock.runExclusive(() => this.inTransaction(() => change(writer), options), 1);
     if (writer.topicsChanged.size > 0) for (const listener of this.listeners) listener(writer.topicsChanged);
     return result;
   }
@@ -36,9 +47,9 @@ export class Store {
     return this.lock.runExclusive(() => this.sql.closeAsync());
   }
 
-  private async inTransaction<Result>(work: () => Promise<Result>): Promise<Result> {
+  private async inTransaction<Result>(work: () => Promise<Result>, { flush }: WriteOptions): Promise<Result> {
     try {
-      await this.sql.execAsync("BEGIN IMMEDIATE");
+      await this.sql.execAsync(`PRAGMA synchronous = ${flush ? "FULL" : "NORMAL"}; BEGIN IMMEDIATE`);
       const result = await work();
       await this.sql.execAsync("COMMIT");
       return result;

@@ -1,4 +1,4 @@
-import { EPOCH_CHANGED, type OpResult } from "@fieldvisit/shared";
+import { EPOCH_CHANGED, type OpResult, type SyncPage } from "@fieldvisit/shared";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { ApiClient } from "../api/ApiClient";
 import { REQUEST_TIMEOUT_MS, type RequestOptions } from "../api/request";
@@ -6,7 +6,7 @@ import { RequestError, SESSION_EXPIRED } from "../api/RequestError";
 import type { Store } from "../store/Store";
 import type { Checkpoint } from "./checkpoint";
 import { postOps } from "./postOps";
-import { type PullStep, readPage, storePage } from "./pull";
+import { type PullStep, readPage, rowsIn, storePage } from "./pull";
 import { type Outgoing, push } from "./push";
 
 export const BACK_OFF_MS = [5_000, 30_000, 120_000, 600_000] as const;
@@ -33,6 +33,8 @@ export class SyncLoop {
   private failures = 0;
   private timeoutMs: number = REQUEST_TIMEOUT_MS;
   private inFlight = new AbortController();
+  /** Came with the results of the last batch sent, and stands in for the next request to `/sync`. */
+  private pageInHand: SyncPage | undefined;
   private cancelTimer = (): void => undefined;
 
   constructor(
@@ -97,6 +99,7 @@ export class SyncLoop {
   /** Returns whether every op was accepted. */
   private async round(): Promise<boolean> {
     this.inFlight = new AbortController();
+    this.pageInHand = undefined;
     let allAccepted = true;
     for (let next: PullStep["next"] = "send"; next !== "done"; next = await this.pullPage()) {
       // Between the pages of a long pull too, so that a visit closed meanwhile does not wait for the rest.
@@ -110,12 +113,8 @@ export class SyncLoop {
   }
 
   private async send(): Promise<boolean> {
-    const { epoch } = this.status.getState().checkpoint;
     try {
-      return await push(
-        this.store,
-        async (batch) => (await this.shortcut?.(batch)) ?? postOps(this.api, batch, epoch, this.requestOptions()),
-      );
+      return await push(this.store, (batch) => this.transmit(batch));
     } catch (error) {
       // The pull that follows learns the new epoch, and asks for another send.
       if (error instanceof RequestError && error.code === EPOCH_CHANGED) return false;
@@ -123,14 +122,24 @@ export class SyncLoop {
     }
   }
 
+  private async transmit(batch: Outgoing[]): Promise<OpResult[]> {
+    this.pageInHand = undefined;
+    const bySocket = await this.shortcut?.(batch);
+    if (bySocket) return bySocket;
+    const { results, page } = await postOps(this.api, batch, this.status.getState().checkpoint, this.requestOptions());
+    this.pageInHand = page;
+    return results;
+  }
+
   private async pullPage(): Promise<PullStep["next"]> {
     const before = this.status.getState().checkpoint;
-    const page = await this.api.request("/sync", readPage, {
-      ...this.requestOptions(),
-      query: { since: before.cursor },
-    });
-    const { checkpoint, next } = await this.store.write((db) =>
-      storePage(db, before, page, this.api.server.clock.now()),
+    const page =
+      this.pageInHand ??
+      (await this.api.request("/sync", readPage, { ...this.requestOptions(), query: { since: before.cursor } }));
+    this.pageInHand = undefined;
+    const { checkpoint, next } = await this.store.write(
+      (db) => storePage(db, before, page, this.api.server.clock.now()),
+      { flush: rowsIn(page) > 0 },
     );
     this.status.setState({ online: true, checkpoint });
     return next;

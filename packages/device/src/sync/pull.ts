@@ -6,12 +6,15 @@ import { type Checkpoint, saveCheckpoint } from "./checkpoint";
 import { pruneHistory } from "./prune";
 
 /** The header proves that this is our server. Its rows are stored as they came. */
-export const readPage: ReadReply<SyncPage> = async (response) => {
-  const page = (await response.json()) as SyncPage;
-  return { ...syncPageHeader.parse(page), changes: page.changes ?? {}, removed: page.removed };
-};
+export const checkedPage = (page: SyncPage): SyncPage => ({
+  ...syncPageHeader.parse(page),
+  changes: page.changes ?? {},
+  removed: page.removed,
+});
 
-const rowsIn = (page: SyncPage): number =>
+export const readPage: ReadReply<SyncPage> = async (response) => checkedPage((await response.json()) as SyncPage);
+
+export const rowsIn = (page: SyncPage): number =>
   COLLECTIONS.reduce((sum, name) => sum + (page.changes[name]?.length ?? 0) + (page.removed?.[name]?.length ?? 0), 0);
 
 async function writeRows(db: Writer, page: SyncPage): Promise<void> {
@@ -49,7 +52,7 @@ async function storeLastPage(db: Writer, before: Checkpoint, page: SyncPage): Pr
     await rebase(db, async () => {
       if (before.staging) await swapInStagedPages(db);
       await writeRows(db, page);
-      // Sending and pulling never overlap, so this page was asked for after each of these acknowledgements.
+      // Sending and pulling never overlap, so the server read this page after each of these acknowledgements.
       await db.run(
         ["queue"],
         "UPDATE ops SET state = 'settled', settled_at = ? WHERE state = 'acked'",

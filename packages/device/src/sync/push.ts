@@ -84,7 +84,7 @@ async function deliver(store: Store, transport: Transport, batch: Outgoing[]): P
     const message = error.isOffline ? `The server answered with error ${error.status}` : error.message;
     results = batch.map(({ id }) => ({ id, ok: false, error: { code: error.code, message } }));
   }
-  await store.write((db) => recordResults(db, results));
+  await store.write((db) => recordResults(db, results), { flush: false });
   return results.filter((result) => result.ok).length === batch.length;
 }
 

@@ -38,7 +38,7 @@ export class Wire {
     if (response.status === 409) this.count("staleEpochRefused");
     if (!response.ok) return response;
 
-    const { results } = (await response.json()) as { results: OpResult[] };
+    const { results, page } = (await response.json()) as { results: OpResult[]; page?: SyncPage };
     for (const result of results) {
       ok(result.ok || !this.accepted.has(result.id), "An op that had succeeded was refused when sent again");
       if (result.ok) this.accepted.add(result.id);
@@ -48,7 +48,10 @@ export class Wire {
       this.count("opsSentAgain");
       deepStrictEqual(await this.backend.contents(), before, "An op that was sent again changed the server's records");
     }
-    return Response.json({ results });
+    // The server leaves out a page that is long. These never are, so about half are dropped here.
+    if (!page || this.accepted.size % 2 === 0) return Response.json({ results });
+    this.count("pageWithResults");
+    return Response.json({ results, page: await this.stamp(page) });
   }
 
   private async stamp(page: SyncPage): Promise<SyncPage> {

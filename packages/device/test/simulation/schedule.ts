@@ -84,7 +84,15 @@ export const MUST_OCCUR = [
   ...Object.keys(EVENTS),
   ...NETWORK_FAULTS,
   ...["appKilled", "tokenRefreshed", "signedInAgain", "queueKeptAtSignOut", "pullOfSeveralPages"],
-  ...["opRefused", "opsSentAgain", "staleEpochRefused", "visitTakenByRestore", "stockShortfall", "stockChecked"],
+  ...[
+    "opRefused",
+    "opsSentAgain",
+    "pageWithResults",
+    "staleEpochRefused",
+    "visitTakenByRestore",
+    "stockShortfall",
+    "stockChecked",
+  ],
 ];
 
 const sometimes = <Value>(percent: number, value: fc.Arbitrary<Value>, otherwise: Value): fc.Arbitrary<Value> =>

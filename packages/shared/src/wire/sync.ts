@@ -18,6 +18,8 @@ export const opsRequest = z.object({
   userId: field.id.optional(),
   /** The epoch that the sender last pulled. A stale one gets 409, so that older ops are given back before newer ones. */
   epoch: z.string().optional(),
+  /** The sender's cursor. It asks for the next page of sync in the same reply, which saves a round trip. */
+  since: field.instant.optional(),
   /** Each is checked on its own, so that a malformed op refuses only itself. */
   ops: z.array(z.looseObject({ id: z.string() })),
 });
