@@ -40,7 +40,9 @@ export class Materials {
   constructor(
     private readonly device: Device,
     private readonly files: FileStore,
-  ) {}
+  ) {
+    device.onClose(() => this.stop());
+  }
 
   /** Looks at what is stored now, and downloads the rest after each sync. */
   start(): void {
