@@ -1,8 +1,8 @@
+import { ADMIN } from "./support/admin";
 import { button, download, openSection, reachHome, shown, submitSignIn } from "./support/app";
 import { CLINIC, today } from "./support/company";
 import { expect, test } from "./support/fixtures";
 import { choose, fill, saveForm, tick } from "./support/forms";
-import { ADMIN } from "./support/server";
 
 test("an empty company gets to its first visit and its export, through the screens alone", async ({
   page: phone,

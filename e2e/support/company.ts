@@ -10,7 +10,7 @@ import {
   shiftDay,
   type User,
 } from "@fieldvisit/shared";
-import { ADMIN } from "./server";
+import { ADMIN } from "./admin";
 
 /** Where fictional physicians practise, and where the browser is, unless a test moves it. */
 export const CLINIC = { lat: 4.6533, lng: -74.0836 };

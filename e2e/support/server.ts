@@ -3,8 +3,7 @@ import { once } from "node:events";
 import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-
-export const ADMIN = { email: "admin@example.test", password: "correct horse battery" };
+import { ADMIN } from "./admin";
 
 export interface RunningServer {
   url: string;

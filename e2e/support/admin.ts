@@ -1,0 +1,1 @@
+export const ADMIN = { email: "admin@example.test", password: "correct horse battery" };
