@@ -32,3 +32,26 @@ it("a record's own form replaces the refused op that it was opened to correct", 
   await device.sync.now();
   expect((await company.rep.pullAll()).logEntries).toMatchObject([{ text: "Toll" }]);
 });
+
+it("an amended visit can be dropped when the server turns out to hold the earlier version", async () => {
+  const phone = await syncedPhone();
+  const { device } = phone;
+  const [id, line] = [randomUUID(), { id: randomUUID(), stockLotId: company.lotId, qty: 2 }];
+  await device.queue.save("visit", id, company.completed({ deliveries: [line] }));
+  phone.network = async (call) => {
+    const reply = await call.deliver();
+    return call.path === "/ops" ? errorResponse(500) : reply;
+  };
+  await device.sync.now();
+  phone.network = online;
+  await device.queue.amend(
+    (await device.read(firstRefusedChangeOf, id))!.id,
+    "visit",
+    company.completed({ deliveries: [] }),
+  );
+  await device.sync.now();
+
+  await device.queue.discard((await device.read(firstRefusedChangeOf, id))!.id);
+  expect([await serverStock(), await device.read(pendingCount)]).toEqual([8, 0]);
+  expect(await device.read((db) => db.get("visits", id))).toMatchObject({ deliveries: [line] });
+});

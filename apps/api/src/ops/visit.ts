@@ -1,4 +1,5 @@
 import {
+  ALREADY_CLOSED,
   deliveriesAtClose,
   type Delivery,
   deliveryMovement,
@@ -21,7 +22,7 @@ const idsOf = (deliveries: Delivery[]): string =>
 
 function assertSameClose(closed: Visit, deliveries: Delivery[]): void {
   if (idsOf(deliveriesAtClose(closed)) !== idsOf(deliveries)) {
-    throw new Refusal("already_closed", "This visit was closed with other samples. Correct it instead");
+    throw new Refusal(ALREADY_CLOSED, "This visit was closed with other samples. Correct it instead");
   }
 }
 

@@ -13,5 +13,3 @@ export async function logEntries(
   const users = await db.byId("users", [...new Set(entries.map((entry) => entry.repId))]);
   return entries.map((entry) => ({ ...entry, repName: users.get(entry.repId)?.name }));
 }
-
-export const logEntry = (db: Reader, id: string): Promise<LogEntry | undefined> => db.get("logEntries", id);

@@ -93,10 +93,7 @@ export class Queue {
   discard(opId: string): Promise<void> {
     return this.store.write(async (db) => {
       if (!(await isDiscardable(db, await refusedOp(db, opId)))) {
-        throw new Refusal(
-          "not_discardable",
-          "A closed visit, its corrections and its new physician cannot be discarded",
-        );
+        throw new Refusal("not_discardable", "A closed visit, its samples and its new physician cannot be discarded");
       }
       await rebase(db, () => db.run(["queue"], "DELETE FROM ops WHERE id = ?", opId));
     });

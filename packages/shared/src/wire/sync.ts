@@ -25,6 +25,7 @@ export const opsRequest = z.object({
 });
 
 export const EPOCH_CHANGED = "epoch_changed";
+export const ALREADY_CLOSED = "already_closed";
 
 export const opResult = z.discriminatedUnion("ok", [
   z.object({ id: z.string(), ok: z.literal(true) }),
