@@ -4,6 +4,7 @@ import { expectAccessible } from "./support/accessibility";
 import { button, cutApi, openSection, shown, signIn } from "./support/app";
 import { today } from "./support/company";
 import { expect, test } from "./support/fixtures";
+import { deleteRecord, saveForm } from "./support/forms";
 
 const TWO_PAGES = `%PDF-1.4
 1 0 obj<</Type/Catalog/Pages 2 0 R>>endobj
@@ -83,7 +84,7 @@ test("a quantity is corrected offline, with a reason, and the original stays", a
   expect((await rep.records()).lots).toMatchObject([{ qtyOnHand: 8 }]);
 });
 
-test("a log entry is written, read by the supervisor and deleted", async ({ page, otherPage, company }) => {
+test("a log entry is written, read by the supervisor, changed and deleted", async ({ page, otherPage, company }) => {
   const { rep, supervisor } = await company.team();
   await signIn(page, rep);
   await openSection(page, "Log");
@@ -95,8 +96,12 @@ test("a log entry is written, read by the supervisor and deleted", async ({ page
   await expect(shown(otherPage, "Parking, 4 euros")).toBeVisible();
 
   await button(page, /Parking, 4 euros/).click();
-  await button(page, "Delete entry").click();
-  await button(page, "Delete").click();
+  await page.getByLabel("What happened").fill("Parking, 6 euros");
+  await saveForm(page);
+  await expect(shown(otherPage, "Parking, 6 euros")).toBeVisible();
+
+  await button(page, /Parking, 6 euros/).click();
+  await deleteRecord(page);
   await expect(shown(page, "No entries yet")).toBeVisible();
 });
 

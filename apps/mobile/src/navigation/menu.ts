@@ -2,13 +2,12 @@ import type { Reader } from "@fieldvisit/device";
 import type { Role } from "@fieldvisit/shared";
 import { useDeviceQuery } from "@/hooks/device";
 import type { SectionName } from "./routes";
-import { MENUS, SECTIONS } from "./sections";
+import { MENUS, type Section, SECTIONS } from "./sections";
 
-export type MenuEntry = NonNullable<(typeof SECTIONS)[SectionName]> & { name: SectionName };
+export type MenuEntry = Section & { name: SectionName };
 export type Counts = Partial<Record<SectionName, number>>;
 
-const entries = (names: SectionName[]): MenuEntry[] =>
-  names.flatMap((name) => (SECTIONS[name] ? [{ ...SECTIONS[name], name }] : []));
+const entries = (names: SectionName[]): MenuEntry[] => names.map((name) => ({ ...SECTIONS[name], name }));
 
 export const menuOf = (role: Role): { tabs: MenuEntry[]; more: MenuEntry[] } => ({
   tabs: entries(MENUS[role].tabs),

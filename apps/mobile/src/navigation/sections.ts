@@ -39,14 +39,14 @@ import { TeamScreen } from "@/screens/supervisor/TeamScreen";
 import { TeamLogScreen } from "@/screens/supervisor/TeamLogScreen";
 import type { SectionName } from "./routes";
 
-interface Section {
+export interface Section {
   icon: LucideIcon;
   screen: () => ComponentType;
   /** How many things wait there. */
   count?: Query<[], number>;
 }
 
-export const SECTIONS: Partial<Record<SectionName, Section>> = {
+export const SECTIONS: Record<SectionName, Section> = {
   // The visit
   Today: { icon: CalendarCheck, screen: () => TodayScreen },
 

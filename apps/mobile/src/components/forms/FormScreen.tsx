@@ -1,61 +1,19 @@
-import Trash from "lucide-react-native/icons/trash";
 import type { ReactNode } from "react";
 import { type FieldValues, type UseFormReturn, useFormState } from "react-hook-form";
-import { useTranslation } from "react-i18next";
-import { Button, confirm, IconButton, Notice, Screen, toast, useLeaveGuard } from "@/components/ui";
-import { useCommand } from "@/hooks/command";
-import { useAppNavigation } from "@/navigation/routes";
+import { SaveFrame, type SaveFrameProps } from "./SaveFrame";
 
-interface FormScreenProps<Values extends FieldValues, Output> {
-  title: string;
-  subtitle?: string;
+type FormScreenProps<Values extends FieldValues, Output> = Omit<SaveFrameProps, "dirty" | "onSave"> & {
   form: UseFormReturn<Values, unknown, Output>;
   onSave: (values: Output) => Promise<unknown>;
-  /** Adds a delete button, which asks first. */
-  deletion?: { question: string; warning?: string; run: () => Promise<unknown> } | false;
-  children: ReactNode;
-}
+};
 
-/** A pushed form. It goes back once saved, shows a failure above Save, and asks before typed input is lost. */
+/** A `SaveFrame` around a react-hook-form form: `onSave` gets its checked values. */
 export function FormScreen<Values extends FieldValues, Output>({
   form,
   onSave,
-  deletion,
-  children,
-  ...header
+  ...frame
 }: FormScreenProps<Values, Output>): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const allowLeaving = useLeaveGuard(useFormState({ control: form.control }).isDirty);
-  const leave = (message: string): void => {
-    toast(message);
-    allowLeaving();
-    navigation.goBack();
-  };
-  const submit = form.handleSubmit(async (values) => {
-    await onSave(values);
-    leave(t("common.saved"));
-  });
-  const save = useCommand(() => submit(), { toastErrors: false });
-  const remove = useCommand(async () => {
-    if (!deletion) return;
-    const question = { title: deletion.question, message: deletion.warning };
-    if (!(await confirm({ ...question, confirmLabel: t("common.delete"), destructive: true }))) return;
-    await deletion.run();
-    leave(t("common.deleted"));
-  });
-  return (
-    <Screen
-      {...header}
-      actions={deletion && <IconButton icon={Trash} tone="danger" label={t("common.delete")} onPress={remove.run} />}
-      footer={
-        <>
-          {!!save.error && <Notice tone="danger" message={save.error} />}
-          <Button large label={t("common.save")} busy={save.busy} onPress={save.run} />
-        </>
-      }
-    >
-      {children}
-    </Screen>
-  );
+  const { isDirty } = useFormState({ control: form.control });
+  const save = (done: () => void): Promise<void> => form.handleSubmit((values) => onSave(values).then(done))();
+  return <SaveFrame {...frame} dirty={isDirty} onSave={save} />;
 }

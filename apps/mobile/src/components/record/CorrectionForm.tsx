@@ -10,7 +10,7 @@ import { outcomeOptions } from "@/components/visit/presentation";
 import { useDevice } from "@/hooks/device";
 import { useVisitNames } from "@/hooks/visitRecord";
 import { formatDay } from "@/i18n";
-import { CorrectionFrame } from "./CorrectionFrame";
+import { SaveFrame } from "@/components/forms/SaveFrame";
 import { SampleLinesEditor } from "./SampleLinesEditor";
 
 type Values = Pick<Visit, "outcome" | "note" | "nextStep" | "deliveries"> & { reason: string };
@@ -67,7 +67,7 @@ export function CorrectionForm({ visit: latest }: { visit: Visit }): ReactNode {
     })();
 
   return (
-    <CorrectionFrame
+    <SaveFrame
       title={t("correction.title")}
       subtitle={[physician?.name, formatDay(visit.localDate)].filter(Boolean).join(" · ")}
       saveLabel={t("correction.save")}
@@ -127,6 +127,6 @@ export function CorrectionForm({ visit: latest }: { visit: Visit }): ReactNode {
           <FormText control={control} name="nextStep" label={t("visitDetail.fields.nextStep")} multiline />
         </Card>
       </Section>
-    </CorrectionFrame>
+    </SaveFrame>
   );
 }

@@ -4,11 +4,11 @@ import type { ComponentProps, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/ui";
 import { translateSentence } from "@/i18n";
-import { CorrectionFrame } from "./CorrectionFrame";
+import { SaveFrame } from "@/components/forms/SaveFrame";
 
 export type RefusedOp<E extends Entity> = Extract<PendingOp, { op: "upsert"; entity: E }>;
 
-type RefusedFrameProps = Pick<ComponentProps<typeof CorrectionFrame>, "dirty" | "onSave" | "children"> & {
+type RefusedFrameProps = Pick<ComponentProps<typeof SaveFrame>, "dirty" | "onSave" | "children"> & {
   op: PendingOp;
 };
 
@@ -16,7 +16,7 @@ type RefusedFrameProps = Pick<ComponentProps<typeof CorrectionFrame>, "dirty" | 
 export function RefusedFrame({ op, children, ...form }: RefusedFrameProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <CorrectionFrame
+    <SaveFrame
       {...form}
       title={t("correction.refused.title")}
       subtitle={t(`sync.entities.${op.entity}`)}
@@ -25,6 +25,6 @@ export function RefusedFrame({ op, children, ...form }: RefusedFrameProps): Reac
     >
       <Notice tone="danger" title={t("sync.failedTitle")} message={translateSentence(op.error ?? "")} />
       {children}
-    </CorrectionFrame>
+    </SaveFrame>
   );
 }

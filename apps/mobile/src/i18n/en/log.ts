@@ -9,11 +9,6 @@ export const log = {
   none: "No entries yet",
   noneHint: "Keep expenses, incidents and notes here. Your supervisor can read them.",
   noTeamEntries: "No entries in the last {{days}} days",
-  gone: "This entry has been deleted",
-  deleteEntry: "Delete entry",
   deleteQuestion: "Delete this entry?",
   deleteWarning: "It is removed for you and for your supervisor.",
-  deleted: "Entry deleted",
-  rep: "Representative",
-  everyone: "Everyone",
 } as const;

@@ -4,35 +4,21 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Button, Card, FormText, Notice, Screen, toast, useLeaveGuard } from "@/components/ui";
-import { useCommand } from "@/hooks/command";
+import { FormScreen } from "@/components/forms/FormScreen";
+import { Card, FormText } from "@/components/ui";
 import { useDevice } from "@/hooks/device";
-import type { ScreenProps } from "@/navigation/routes";
 
-export function ChangePasswordScreen({ navigation }: ScreenProps<"ChangePassword">): ReactNode {
+export function ChangePasswordScreen(): ReactNode {
   const { t } = useTranslation();
   const { api } = useDevice();
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(passwordChangeRequest),
-    defaultValues: { current: "", next: "" },
-  });
-  const allowLeaving = useLeaveGuard(formState.isDirty);
-  const submit = handleSubmit(async (json) => {
-    await api.request("/auth/password", noContent, { json });
-    toast(t("account.passwordChanged"));
-    allowLeaving();
-    navigation.goBack();
-  });
-  const save = useCommand(() => submit(), { toastErrors: false });
+  const form = useForm({ resolver: zodResolver(passwordChangeRequest), defaultValues: { current: "", next: "" } });
+  const { control } = form;
   return (
-    <Screen
+    <FormScreen
       title={t("account.changePassword")}
-      footer={
-        <>
-          {!!save.error && <Notice tone="danger" message={save.error} />}
-          <Button large label={t("common.save")} busy={save.busy} onPress={save.run} />
-        </>
-      }
+      savedMessage={t("account.passwordChanged")}
+      form={form}
+      onSave={(json) => api.request("/auth/password", noContent, { json })}
     >
       <Card>
         <FormText
@@ -51,6 +37,6 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<"ChangePassword
           autoComplete="new-password"
         />
       </Card>
-    </Screen>
+    </FormScreen>
   );
 }
