@@ -2,7 +2,7 @@ import type { ExportKind, ExportQuery } from "@fieldvisit/shared";
 import { type SQL, sql } from "drizzle-orm";
 import { physicianScope, repScope, type Viewer } from "../../lib/scope";
 
-export interface ExportDefinition {
+interface ExportDefinition {
   /** The table whose rows are paged through. The joins and columns know a page of it as `t`. */
   table: SQL;
   scope: (viewer: Viewer) => SQL;

@@ -1,6 +1,6 @@
 import { UnreadableFile } from "../findings";
 
-export const MAX_ROWS = 500_000;
+const MAX_ROWS = 500_000;
 
 /** A CSV file has only text. A workbook also has numbers, dates and truth values. */
 export type Cell = string | number | boolean | Date | null | undefined;

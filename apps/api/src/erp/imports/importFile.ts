@@ -24,7 +24,7 @@ const NO_LAYOUT: Layout = { sheets: [], sheet: null, headers: [], columns: {} };
 /** Thrown inside the write, so that it commits nothing. */
 class Refused extends Error {}
 
-export interface ImportResult {
+interface ImportResult {
   accepted: boolean;
   reply: ImportReply;
 }

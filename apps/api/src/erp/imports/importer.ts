@@ -7,7 +7,7 @@ import type { Columns, Line, Values } from "./lines";
 const SAMPLE_PER_ACTION = 5;
 const COUNTS = { create: "created", update: "updated", keep: "unchanged" } as const;
 
-export type Action = keyof typeof COUNTS;
+type Action = keyof typeof COUNTS;
 
 /** How many records an import creates, updates and leaves alone, with the first few as a sample. */
 export class Tally {
@@ -32,7 +32,7 @@ export interface ImportRun {
 }
 
 /** Writes the rows that devices do not pull, and that the store therefore does not hold. */
-export type SaveRest = () => Promise<void>;
+type SaveRest = () => Promise<void>;
 
 export interface Importer<V> {
   columns: Columns<V>;
