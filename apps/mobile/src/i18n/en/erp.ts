@@ -47,6 +47,11 @@ export const erp = {
   checking: "Checking the file…",
   importing: "Importing…",
   patience: "A large file can take a minute. Keep the app open.",
+  obstacles: {
+    columns: "Some required columns were not found. Match them to the file's headers.",
+    questions: "This file can be read in more than one way. Say which is right.",
+    errors: "This file has errors, which are listed below.",
+  },
   preview: "Preview",
   counts: { created: "New", updated: "Updated", unchanged: "Unchanged", invalidRows: "Rows with errors" },
   nothingToImport: "This file has nothing new or changed.",
