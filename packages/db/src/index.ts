@@ -10,3 +10,4 @@ export * from "./schema";
 
 /** Every table, each after those that it refers to. */
 export const allTables: PgTable[] = [...new Set([schema.materials, ...Object.values(schema)])];
+export { planByIndex, reusable } from "./reusable";

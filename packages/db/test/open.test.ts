@@ -7,7 +7,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { sql } from "drizzle-orm";
 import { afterAll, beforeAll, describe, expect, test, vi } from "vitest";
-import { clock, FolderInUseError, openDatabase, queryRows, settings, signInFailures } from "../src";
+import { clock, FolderInUseError, type Db, openDatabase, queryRows, reusable, settings, signInFailures } from "../src";
 
 vi.mock("node:fs", async (original) => {
   const fs = await original<typeof import("node:fs")>();
@@ -64,6 +64,24 @@ test("in memory, it has its settings, spells instants as the wire does, and deli
   await listen("news", heard);
   await notify("news", "hello");
   await vi.waitFor(() => expect(heard).toHaveBeenCalledWith("hello"));
+  await close();
+});
+
+test("a reusable statement is prepared once, survives an error, and stays out of an open transaction", async () => {
+  const { db, close } = await openDatabase({ memory: true });
+  const divide = (on: Db, by: number) => queryRows(on, reusable(sql`select 6 / ${by}::int as share, tick from clock`));
+  await expect(divide(db, 0)).rejects.toThrow();
+
+  let outside!: Promise<unknown>;
+  const undone = db.transaction(async (tx) => {
+    await tx.execute(sql`update clock set tick = 1`);
+    outside = divide(db, 3);
+    expect(await divide(tx, 2)).toEqual([{ share: 3, tick: 1 }]);
+    await divide(tx, 0);
+  });
+  await expect(undone).rejects.toMatchObject({ cause: { message: "division by zero" } });
+  expect(await outside).toEqual([{ share: 2, tick: 0 }]);
+  expect(await queryRows(db, sql`select count(*) from pg_prepared_statements`)).toEqual([{ count: 1 }]);
   await close();
 });
 

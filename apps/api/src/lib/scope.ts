@@ -1,4 +1,4 @@
-import { clock, type Db, messages, physicians, queryRows, settings, users } from "@fieldvisit/db";
+import { clock, type Db, messages, physicians, queryRows, reusable, settings, users } from "@fieldvisit/db";
 import { type Physician, Refusal, type User } from "@fieldvisit/shared";
 import { and, eq, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import { isAnyOf } from "./sql";
@@ -18,12 +18,12 @@ export interface Viewer extends User {
 export async function loadViewer(db: Db, userId: string, condition?: SQL): Promise<Viewer | undefined> {
   const [viewer] = await queryRows<Viewer>(
     db,
-    sql`select users.id, email, name, role, supervisor_id as "supervisorId", active, territory,
+    reusable(sql`select users.id, email, name, role, supervisor_id as "supervisorId", active, territory,
           has_been_rep as "hasBeenRep", epoch || '.' || scope_version as epoch, clock.tick as "latestTick",
           case when role <> 'admin' then
             to_json(users.id || array(select id from users team where team.supervisor_id = users.id))
           end as "repIds"
-        from ${users}, ${settings}, ${clock} where ${and(eq(users.id, userId), users.active.getSQL(), condition)}`,
+        from ${users}, ${settings}, ${clock} where ${and(eq(users.id, userId), users.active.getSQL(), condition)}`),
   );
   return viewer;
 }
@@ -61,8 +61,8 @@ export async function watchersOf(db: Db, repIds: string[]): Promise<string[]> {
   if (repIds.length === 0) return [];
   const watchers = await queryRows<{ id: string }>(
     db,
-    sql`select id from ${users} where role = 'admin'
-        union select supervisor_id from ${users} where ${isAnyOf(users.id, repIds)} and supervisor_id is not null`,
+    reusable(sql`select id from ${users} where role = 'admin'
+        union select supervisor_id from ${users} where ${isAnyOf(users.id, repIds)} and supervisor_id is not null`),
   );
   return [...repIds, ...watchers.map(({ id }) => id)];
 }

@@ -1,4 +1,4 @@
-import { opLog } from "@fieldvisit/db";
+import { opLog, reusable } from "@fieldvisit/db";
 import {
   CLOCK_SKEW_MS,
   describeIssue,
@@ -107,6 +107,7 @@ async function run(batch: Batch, entries: Entry[]): Promise<void> {
   const logged = await jsonRows<{ id: string }>(
     store.tx,
     sql`select op_id as id from ${opLog} where user_id = ${viewer.id} and ${isAnyOf(opLog.opId, ids.filter(Boolean))}`,
+    { reuse: true },
   );
   const done = new Set(logged.map(({ id }) => id));
   await loadFor(
@@ -133,7 +134,7 @@ async function run(batch: Batch, entries: Entry[]): Promise<void> {
   }
   if (applied.length === 0) return;
   await store.tx.execute(
-    sql`insert into ${opLog} (user_id, op_id) select ${viewer.id}, unnest(${sql.param(applied)}::uuid[])`,
+    reusable(sql`insert into ${opLog} (user_id, op_id) select ${viewer.id}, unnest(${sql.param(applied)}::uuid[])`),
   );
 }
 

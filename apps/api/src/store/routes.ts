@@ -1,6 +1,7 @@
 import { routes, visits } from "@fieldvisit/db";
 import { type Route, stopStatusOf, type Visit } from "@fieldvisit/shared";
 import { type SQL, sql, type SQLWrapper } from "drizzle-orm";
+import { isAnyOf } from "../lib/sql";
 import { pairKey, type Store } from "./store";
 
 type RepDay = Pick<Route, "repId" | "date">;
@@ -8,7 +9,10 @@ type VisitDay = Pick<Visit, "repId" | "localDate">;
 
 function onDays(repColumn: SQLWrapper, dateColumn: SQLWrapper, days: RepDay[]): SQL {
   const distinct = new Map(days.map(({ repId, date }) => [pairKey(repId, date), { repId, date }]));
-  return sql`(${repColumn}, ${dateColumn}) in
+  const distinctOf = (key: keyof RepDay): string[] => [...new Set(days.map((day) => day[key]))];
+  // The first two conditions add nothing, except that every plan for them is a look-up in the index.
+  return sql`${isAnyOf(repColumn, distinctOf("repId"))} and ${isAnyOf(dateColumn, distinctOf("date"))}
+    and (${repColumn}, ${dateColumn}) in
     (select * from json_to_recordset(${JSON.stringify([...distinct.values()])}) as day("repId" uuid, date date))`;
 }
 

@@ -1,7 +1,7 @@
 import * as schema from "@fieldvisit/db";
 import { type Collection, recordSchemas, type Records } from "@fieldvisit/shared";
 import { getTableColumns, type SQL, sql } from "drizzle-orm";
-import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
+import { type PgColumn, PgDialect, type PgTable } from "drizzle-orm/pg-core";
 import { commaList, isoText } from "../lib/sql";
 
 export type SyncedTable = PgTable & { id: PgColumn; tick: PgColumn };
@@ -16,14 +16,25 @@ export type Stored = Omit<Records, "users" | "physicians" | "lots"> & {
   lots: Row<typeof schema.lots>;
 };
 
+const dialect = new PgDialect();
+const spelledColumns = new Map<PgColumn, string>();
+
+/** Kept as text: Drizzle takes longer to spell out a wide select list than the database takes to answer it. */
+function spelled(column: PgColumn): string {
+  const text =
+    spelledColumns.get(column) ??
+    dialect.sqlToQuery(column.getSQLType().startsWith("timestamp") ? isoText(column) : column.getSQL()).sql;
+  spelledColumns.set(column, text);
+  return text;
+}
+
 /** A select list that spells these columns as JSON does on the wire. */
 export function selectList(columns: Record<string, PgColumn>, replaced: Record<string, SQL> = {}): SQL {
-  return commaList(
-    Object.entries(columns).map(([key, column]) => {
-      const value = replaced[key] ?? (column.getSQLType().startsWith("timestamp") ? isoText(column) : column);
-      return sql`${value} as ${sql.identifier(key)}`;
-    }),
-  );
+  const stored = Object.entries(columns).filter(([key]) => !(key in replaced));
+  return commaList([
+    sql.raw(stored.map(([key, column]) => `${spelled(column)} as "${key}"`).join()),
+    ...Object.entries(replaced).map(([key, value]) => sql`${value} as ${sql.identifier(key)}`),
+  ]);
 }
 
 /** The select list of a collection's records: exactly the fields that devices are sent. */
@@ -35,8 +46,9 @@ export function recordList(collection: Collection, replaced?: Record<string, SQL
 export const jsonArray = (query: SQL): SQL => sql`(select coalesce(json_agg(found), '[]') from (${query}) found)`;
 
 /** A query's rows by way of JSON, which is quicker than the drivers' parsing and the same on both engines. */
-export async function jsonRows<Found>(db: schema.Db, query: SQL): Promise<Found[]> {
-  const [result] = await schema.queryRows<{ rows: Found[] }>(db, sql`select ${jsonArray(query)} as rows`);
+export async function jsonRows<Found>(db: schema.Db, query: SQL, { reuse = false } = {}): Promise<Found[]> {
+  const statement = sql`select ${jsonArray(query)} as rows`;
+  const [result] = await schema.queryRows<{ rows: Found[] }>(db, reuse ? schema.reusable(statement) : statement);
   return result?.rows ?? [];
 }
 
@@ -50,7 +62,9 @@ export async function insertAll(db: schema.Db, table: PgTable, rows: object[], o
   for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
     const chunk = JSON.stringify(rows.slice(start, start + ROWS_PER_STATEMENT));
     await db.execute(
-      sql`insert into ${table} (${names}) select * from json_to_recordset(${chunk}) as given(${shape}) ${onConflict}`,
+      schema.reusable(
+        sql`insert into ${table} (${names}) select * from json_to_recordset(${chunk}) as given(${shape}) ${onConflict}`,
+      ),
     );
   }
 }

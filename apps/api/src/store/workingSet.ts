@@ -50,7 +50,7 @@ export class WorkingSet<Row extends { id: string }> {
 
   async loadWhere(condition: SQL): Promise<Row[]> {
     const query = sql`select ${selectList(getTableColumns(this.table))} from ${this.table} where ${condition}`;
-    const found = await jsonRows<Row>(this.journal.tx, query);
+    const found = await jsonRows<Row>(this.journal.tx, query, { reuse: true });
     for (const row of found) if (!this.rows.has(row.id)) this.remember(row);
     return found.flatMap(({ id }) => this.get(id) ?? []);
   }

@@ -1,4 +1,4 @@
-import { clock, type Database } from "@fieldvisit/db";
+import { clock, type Database, planByIndex, queryRows, reusable } from "@fieldvisit/db";
 import { sql } from "drizzle-orm";
 import { watchersOf } from "../lib/scope";
 import type { CommitNotice, Services } from "../lib/services";
@@ -29,10 +29,11 @@ async function whoToHint(store: Store): Promise<CommitNotice["hint"]> {
 async function commit<Result>(services: Services, work: (store: Store) => Promise<Result>): Promise<Result> {
   const { result, notice } = await services.database.db.transaction(async (tx) => {
     const now = services.now();
-    const [first] = await tx
-      .update(clock)
-      .set({ tick: sql`greatest(${now.getTime()}, ${clock.tick} + 1)` })
-      .returning();
+    await planByIndex(tx, "auto");
+    const [first] = await queryRows<{ tick: number }>(
+      tx,
+      reusable(sql`update ${clock} set tick = greatest(${now.getTime()}, tick + 1) returning tick`),
+    );
     if (!first) throw new Error("The clock row is missing");
 
     const store = new Store(tx, now.toISOString(), first.tick);

@@ -1,9 +1,8 @@
-import { clock, type Db, lots, movements, queryRows, removals } from "@fieldvisit/db";
+import { clock, type Db, lots, movements, planByIndex, queryRows, removals, reusable } from "@fieldvisit/db";
 import type { Collection } from "@fieldvisit/shared";
 import { type SQL, sql } from "drizzle-orm";
 import { repScope, type Viewer } from "../lib/scope";
 import type { Services } from "../lib/services";
-import { commaList } from "../lib/sql";
 import { jsonArray, recordList, tableOf } from "../store/tables";
 import { removalScope, stillRemoved, type Visibility, visibilityFor } from "./visibility";
 
@@ -64,13 +63,15 @@ function partJson(pull: Pull, part: Part, cursor: number, more: boolean): SQL {
 }
 
 async function readPage(pull: Pull, pageRows = PAGE_ROWS): Promise<Page> {
-  const { tx, since } = pull;
+  const { tx, viewer, since } = pull;
+  // One person's rows are always best read the same way. For a team or the company it depends on the cursor.
+  await planByIndex(tx, viewer.repIds?.length === 1 ? "force_generic_plan" : "force_custom_plan");
   const [ahead] = await queryRows<{ latest: number; parts: Part[] | null; pageEnd: number | null }>(
     tx,
-    sql`with ahead as (${rowsAfter(pull, since, pageRows)})
+    reusable(sql`with ahead as (${rowsAfter(pull, since, pageRows)})
         select tick as latest, (select json_agg(part) from (select distinct part from ahead) found) as parts,
           (select tick from ahead order by tick offset ${pageRows - 1} limit 1) as "pageEnd"
-        from ${clock}`,
+        from ${clock}`),
   );
   if (!ahead) throw new Error("The clock row is missing");
   const { latest, parts, pageEnd } = ahead;
@@ -79,16 +80,17 @@ async function readPage(pull: Pull, pageRows = PAGE_ROWS): Promise<Page> {
   const [following] = pageEnd
     ? await queryRows<{ count: number }>(
         tx,
-        sql`select count(*) from (${rowsAfter(pull, pageEnd, LOOK_AHEAD_ROWS)}) ahead`,
+        reusable(sql`select count(*) from (${rowsAfter(pull, pageEnd, LOOK_AHEAD_ROWS)}) ahead`),
       )
     : [];
   const remaining = following?.count ?? 0;
   const cursor = pageEnd && remaining > 0 ? pageEnd : latest;
-  const columns = parts.map(
-    (part) => sql`${partJson(pull, part, cursor, remaining > 0)}::text as ${sql.identifier(part)}`,
-  );
-  const [texts] = await queryRows<Page["parts"]>(tx, sql`select ${commaList(columns)}`);
-  return { cursor, remaining, parts: texts ?? {} };
+  const texts: Page["parts"] = {};
+  for (const part of parts) {
+    const statement = reusable(sql`select ${partJson(pull, part, cursor, remaining > 0)}::text as json`);
+    texts[part] = (await queryRows<{ json: string | null }>(tx, statement))[0]?.json;
+  }
+  return { cursor, remaining, parts: texts };
 }
 
 /** One page of `GET /sync` as JSON text. The rows are never parsed here. */

@@ -1,6 +1,7 @@
 import { drizzle } from "drizzle-orm/node-postgres";
 import pg from "pg";
 import type { Database, Db, ErrorReporter } from "../database";
+import { preparedName } from "../reusable";
 
 const RECONNECT_MS = 1000;
 const UNAVAILABLE_CODE = /^(08...|57P0.|53300|25P03|ECONN\w+|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E(HOST|NET)UNREACH)$/;
@@ -52,6 +53,16 @@ async function keepListening(
   };
 }
 
+/** The driver prepares a statement that has a name, but Drizzle gives none to raw SQL. */
+function prepareReusable(client: pg.PoolClient): void {
+  const query = client.query.bind(client) as (...args: unknown[]) => never;
+  client.query = ((statement: string | pg.QueryConfig, ...rest: unknown[]) =>
+    query(
+      typeof statement === "string" ? statement : { ...statement, name: preparedName(statement.text) },
+      ...rest,
+    )) as pg.PoolClient["query"];
+}
+
 export function openPostgres(url: string, onError: ErrorReporter): Database {
   const config: pg.ClientConfig = {
     connectionString: url,
@@ -61,7 +72,7 @@ export function openPostgres(url: string, onError: ErrorReporter): Database {
     // Compiling a report's query takes longer than running it.
     options: "-c jit=off -c timezone=UTC -c datestyle=ISO",
   };
-  const pool = new pg.Pool(config);
+  const pool = new pg.Pool(config).on("connect", prepareReusable);
   // A connection that breaks with no listener for its error would end the process.
   pool.on("connect", (client) => client.on("error", onError)).on("error", () => undefined);
 
