@@ -13,7 +13,7 @@ export function useIsCovered(sheetId: string): boolean {
 
 /**
  * Where dialogs and toasts appear. The app has one and each open sheet another, and only the topmost draws:
- * iOS presents a modal only from the topmost one, and a toast under a sheet would not be seen.
+ * under a sheet, neither would be seen.
  */
 export function OverlayHost({ sheetId }: { sheetId?: string }): ReactNode {
   const topmost = useSheets(({ ids }) => ids.at(-1) === sheetId);
