@@ -29,6 +29,7 @@ jest.doMock("expo-sqlite", () => ({
 jest.doMock("expo-secure-store", () => ({
   getItemAsync: async (name: string) => phone.keychain.get(name) ?? null,
   setItemAsync: async (name: string, value: string) => void phone.keychain.set(name, value),
+  deleteItemAsync: async (name: string) => void phone.keychain.delete(name),
 }));
 
 jest.doMock("expo-network", () => ({
