@@ -35,7 +35,12 @@ async function enter(hints: SignInHints, session: Session): Promise<void> {
     save: (refreshed) => saveAccount({ ...hints, session: refreshed }),
     onExpired: () => void leave(device, hints, true).catch((error: unknown) => show({ phase: "failed", error })),
   });
-  const device = await Device.open({ sql: await openUserDatabase(session.user.id), api, newId: randomUUID });
+  const sql = await openUserDatabase(session.user.id);
+  const device = await Device.open({ sql, api, newId: randomUUID }).catch(async (error: unknown) => {
+    // A phone counts each opening, and would refuse to erase the file at sign-out after a retry.
+    await sql.closeAsync();
+    throw error;
+  });
   show({ phase: "signedIn", device });
 }
 
