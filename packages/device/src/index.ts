@@ -1,5 +1,5 @@
 export { ApiClient, type SessionKeeper, signIn } from "./api/ApiClient";
-export { bytes, jsonAs, noContent, type RequestOptions, type Server } from "./api/request";
+export { bytes, jsonAs, noContent, type RequestOptions, type Server, streamedBytes } from "./api/request";
 export { RequestError } from "./api/RequestError";
 export { Device, type Query } from "./Device";
 export { type MaterialCopy, Materials } from "./materials/Materials";

@@ -1,4 +1,4 @@
-import { type ApiClient, jsonAs, RequestError } from "@fieldvisit/device";
+import { type ApiClient, jsonAs, RequestError, streamedBytes } from "@fieldvisit/device";
 import {
   dayOf,
   type ExportKind,
@@ -122,7 +122,7 @@ export function useErpImport(): ErpImport {
 /** A hotel's sign-in page answers 200 too, and must not be saved as an export. */
 async function csvBytes(response: Response): Promise<Uint8Array<ArrayBuffer>> {
   if (!response.headers.get("Content-Type")?.startsWith("text/csv")) throw new TypeError("Not CSV");
-  return new Uint8Array(await response.arrayBuffer());
+  return streamedBytes(response);
 }
 
 async function download(

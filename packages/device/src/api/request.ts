@@ -30,6 +30,22 @@ export const jsonAs =
 
 export const bytes: ReadReply<Uint8Array> = async (response) => new Uint8Array(await response.arrayBuffer());
 
+/**
+ * For content that cannot show by itself that it is whole. When the link drops on Android, Expo's `arrayBuffer`
+ * resolves with what has arrived, and only the stream fails.
+ */
+export const streamedBytes: ReadReply<Uint8Array<ArrayBuffer>> = async ({ body }) => {
+  const chunks: Uint8Array[] = [];
+  await body?.pipeTo(new WritableStream({ write: (chunk) => void chunks.push(chunk) }));
+  const whole = new Uint8Array(chunks.reduce((length, chunk) => length + chunk.length, 0));
+  let offset = 0;
+  for (const chunk of chunks) {
+    whole.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return whole;
+};
+
 export const noContent: ReadReply<void> = async (response) => {
   if (response.status !== 204) throw unreachable(response.status);
 };
