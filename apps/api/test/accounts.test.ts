@@ -101,6 +101,21 @@ describe("tokens", () => {
   });
 });
 
+test("no refresh or sign-in that races a password reset outlives it", async () => {
+  const { email } = c.rep.user;
+  const issued = [];
+  async function keepAsking(ask) {
+    for (let reply = await ask(); reply.ok; reply = await ask()) issued.push(await reply.json());
+  }
+  for (let round = 0; round < 5; round++) {
+    await patch(c.rep, { password: PASSWORD });
+    const { refreshToken } = (await api.signIn(email)).session;
+    const racers = [() => refresh(refreshToken), () => refresh(refreshToken), () => login(email)].map(keepAsking);
+    await Promise.all([...racers, patch(c.rep, { password: "a reset password" })]);
+    for (const { accessToken } of issued.splice(0)) expect((await syncWith(accessToken)).status).toBe(401);
+  }
+});
+
 describe("managing users", () => {
   const newUser = { email: "New@Example.com", name: "New Rep", role: "rep", territory: "East", password: PASSWORD };
   const create = (given = {}) => answer(c.admin.request("POST", "/users", { ...newUser, ...given }));

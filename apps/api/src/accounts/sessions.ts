@@ -1,8 +1,8 @@
 import { createHash, randomBytes, randomUUID } from "node:crypto";
-import { type Database, refreshTokens, settings, users } from "@fieldvisit/db";
-import { type Session, type User, userRecord } from "@fieldvisit/shared";
+import { type Database, type Db, refreshTokens, settings, users } from "@fieldvisit/db";
+import { type Session, userRecord } from "@fieldvisit/shared";
 import { addDays } from "date-fns/addDays";
-import { and, eq, gt, lte, sql } from "drizzle-orm";
+import { and, eq, type SQL, sql } from "drizzle-orm";
 import { sign, verify } from "hono/jwt";
 import * as z from "zod";
 import { ApiError, signInAgain } from "../lib/errors";
@@ -14,8 +14,11 @@ const ACCESS_SECONDS = 15 * 60;
 /** Counted from its last refresh, so only a phone left unused this long must sign in again. */
 const REFRESH_DAYS = 180;
 
+type Account = typeof users.$inferSelect;
+
 const claimsSchema = z.object({ sub: z.guid(), sid: z.guid(), exp: z.number() });
 const digest = (token: string): string => createHash("sha256").update(token).digest("base64url");
+const wrongCredentials = (): ApiError => new ApiError(401, "wrong_credentials", "E-mail or password incorrect");
 const secrets = new WeakMap<Database, string>();
 
 async function tokenSecret(database: Database): Promise<string> {
@@ -25,52 +28,67 @@ async function tokenSecret(database: Database): Promise<string> {
   return secret;
 }
 
-async function issueTokens(services: Services, user: User, sessionId: string, parentHash?: string): Promise<Session> {
+/** Whatever adds or ends a user's tokens holds their row, so that a token issued meanwhile cannot outlive its sign-in. */
+async function lockAccount(tx: Db, userId: string): Promise<Account | undefined> {
+  const [account] = await tx.select().from(users).where(eq(users.id, userId)).for("update");
+  return account;
+}
+
+export async function endSessions(tx: Db, userId: string, which: SQL): Promise<void> {
+  await lockAccount(tx, userId);
+  await tx.delete(refreshTokens).where(and(eq(refreshTokens.userId, userId), which));
+}
+
+const findToken = async (db: Db, hash: string): Promise<typeof refreshTokens.$inferSelect | undefined> =>
+  (await db.select().from(refreshTokens).where(eq(refreshTokens.hash, hash)))[0];
+
+/** `admit` runs while the account is held, and throws if it may have no new tokens. */
+async function issueTokens(
+  services: Services,
+  { userId, sessionId, parentHash }: { userId: string; sessionId: string; parentHash?: string },
+  admit: (tx: Db, account: Account) => Promise<void>,
+): Promise<Session> {
   const now = services.now();
   const refreshToken = randomBytes(32).toString("base64url");
   const expiresAt = addDays(now, REFRESH_DAYS).toISOString();
-  await services.database.db
-    .insert(refreshTokens)
-    .values({ hash: digest(refreshToken), userId: user.id, sessionId, parentHash, expiresAt });
-  const claims = { sub: user.id, sid: sessionId, exp: Math.floor(now.getTime() / 1000) + ACCESS_SECONDS };
+  const user = await services.database.db.transaction(async (tx) => {
+    const account = await lockAccount(tx, userId);
+    if (!account) throw signInAgain();
+    await admit(tx, account);
+    await tx.insert(refreshTokens).values({ hash: digest(refreshToken), userId, sessionId, parentHash, expiresAt });
+    return userRecord.parse(account);
+  });
+  const claims = { sub: userId, sid: sessionId, exp: Math.floor(now.getTime() / 1000) + ACCESS_SECONDS };
   const accessToken = await sign(claims, await tokenSecret(services.database), "HS256");
-  return { accessToken, refreshToken, user: userRecord.parse(user) };
+  return { accessToken, refreshToken, user };
 }
 
 export async function signIn(services: Services, attempt: Attempt, password: string): Promise<Session> {
-  const { db } = services.database;
-  const [user] = await db.select().from(users).where(eq(users.email, attempt.email));
-  if (!(await isRightPassword(services, attempt, password, user?.passwordHash)) || !user) {
-    throw new ApiError(401, "wrong_credentials", "E-mail or password incorrect");
-  }
-  if (!user.active) throw new ApiError(403, "account_disabled", "Account disabled, contact your supervisor");
-  const expired = lte(refreshTokens.expiresAt, services.now().toISOString());
-  await db.delete(refreshTokens).where(and(eq(refreshTokens.userId, user.id), expired));
-  return issueTokens(services, user, randomUUID());
+  const [user] = await services.database.db.select().from(users).where(eq(users.email, attempt.email));
+  if (!(await isRightPassword(services, attempt, password, user?.passwordHash)) || !user) throw wrongCredentials();
+  return issueTokens(services, { userId: user.id, sessionId: randomUUID() }, async (_tx, account) => {
+    // The password may have been changed while it was being checked.
+    if (account.passwordHash !== user.passwordHash) throw wrongCredentials();
+    if (!account.active) throw new ApiError(403, "account_disabled", "Account disabled, contact your supervisor");
+  });
 }
 
 /** A token keeps working until a successor of it is used, since the reply that carried the successor can be lost. */
 export async function refreshSession(services: Services, refreshToken: string): Promise<Session> {
   const hash = digest(refreshToken);
-  const { db } = services.database;
-  const [found] = await db
-    .select({ user: users, sessionId: refreshTokens.sessionId })
-    .from(refreshTokens)
-    .innerJoin(users, and(eq(users.id, refreshTokens.userId), eq(users.active, true)))
-    .where(and(eq(refreshTokens.hash, hash), gt(refreshTokens.expiresAt, services.now().toISOString())));
-  if (!found) throw signInAgain();
-  const superseded = sql`${refreshTokens.hash} <> ${hash} and ${refreshTokens.parentHash} is distinct from ${hash}`;
-  await db.delete(refreshTokens).where(and(eq(refreshTokens.sessionId, found.sessionId), superseded));
-  return issueTokens(services, found.user, found.sessionId, hash);
+  const token = await findToken(services.database.db, hash);
+  if (!token || token.expiresAt <= services.now().toISOString()) throw signInAgain();
+  return issueTokens(services, { ...token, parentHash: hash }, async (tx, account) => {
+    if (!account.active || !(await findToken(tx, hash))) throw signInAgain();
+    const superseded = sql`${refreshTokens.hash} <> ${hash} and ${refreshTokens.parentHash} is distinct from ${hash}`;
+    await tx.delete(refreshTokens).where(and(eq(refreshTokens.sessionId, token.sessionId), superseded));
+  });
 }
 
 export async function signOut({ database: { db }, onCommit }: Services, refreshToken: string): Promise<void> {
-  const [token] = await db
-    .select()
-    .from(refreshTokens)
-    .where(eq(refreshTokens.hash, digest(refreshToken)));
+  const token = await findToken(db, digest(refreshToken));
   if (!token) return;
-  await db.delete(refreshTokens).where(eq(refreshTokens.sessionId, token.sessionId));
+  await db.transaction((tx) => endSessions(tx, token.userId, eq(refreshTokens.sessionId, token.sessionId)));
   onCommit?.({ hint: [], messages: [], reviewed: [], accessChanged: [token.userId] });
 }
 

@@ -8,6 +8,7 @@ import type { Store } from "../store/store";
 import type { Stored } from "../store/tables";
 import { write } from "../store/write";
 import { hashPassword } from "./passwords";
+import { endSessions } from "./sessions";
 
 type Account = Stored["users"];
 
@@ -84,9 +85,7 @@ export async function changeUser(
     if (!before) throw new ApiError(404, "not_found", "There is no such user");
     const user = await save(store, { ...before, ...change, passwordHash: newHash || before.passwordHash }, before);
     if (newHash || !user.active) {
-      await store.tx
-        .delete(refreshTokens)
-        .where(and(eq(refreshTokens.userId, id), ne(refreshTokens.sessionId, keptSessionId)));
+      await endSessions(store.tx, id, ne(refreshTokens.sessionId, keptSessionId));
       store.news.accessChanged.push(id);
     }
     return user;
