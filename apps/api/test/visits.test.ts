@@ -95,6 +95,19 @@ describe("closing a visit", () => {
     ).toEqual(["ok"]);
   });
 
+  test("counts for a rejected physician that someone else added, and tells nothing of them", async () => {
+    const physicianId = await c.addPhysician(c.outsider);
+    const visit = upsertOp("visit", c.completed({ physicianId }));
+    expect(await outcomes(c.rep, visit)).toEqual(["unknown_physician"]);
+    await c.otherSupervisor.put("physicianReview", { decision: "reject" }, physicianId);
+    await c.rep.apply(visit);
+    const { visits, physicians } = await c.rep.pullAll();
+    expect([visits, physicians]).toMatchObject([
+      [{ physicianId, distanceFromPhysicianM: null }],
+      [{ id: c.physicianId }],
+    ]);
+  });
+
   test("keeps what was handed over when the stock has fallen", async () => {
     await c.admin.put("stockMovement", { type: "adjustment", stockLotId: c.lotId, qty: -8, reason: "Recall" });
     await c.rep.put("visit", c.completed({ deliveries: [line(c.lotId, 5)] }));

@@ -9,6 +9,7 @@ import {
   visitFromPayload,
   withFlag,
 } from "@fieldvisit/shared";
+import { canSeePhysician } from "../lib/scope";
 import { loadPhysicians, redirected } from "../store/physicians";
 import { loadRoutesOf, refreshStop } from "../store/routes";
 import { bookMovements, loadDeliveries, signatureRule } from "../store/stock";
@@ -58,13 +59,15 @@ export const visit: Handler<"visit"> = {
     if (!isClosed(payload) && store.removalsOf("visits", recordId, viewer.id).length > 0) return;
 
     const physician = store.physicians.get(redirected(store, payload.physicianId));
-    if (!physician || (physician.status !== "approved" && physician.createdBy !== viewer.id)) {
+    if (!physician || (physician.status === "pending" && physician.createdBy !== viewer.id)) {
       throw new Refusal(
         "unknown_physician",
-        "This physician is not on record, or was added by someone else and is not approved",
+        "This physician is not on record, or is someone else's and awaits approval",
       );
     }
-    const facts = { physician, needsSignature: signatureRule(store) };
+    // A distance would tell where a physician is whom this user may not see.
+    const known = canSeePhysician(viewer, physician) ? physician : undefined;
+    const facts = { physician: known, needsSignature: signatureRule(store) };
     const recorded = withFlag(
       { ...visitFromPayload(recordId, viewer.id, payload, facts), physicianId: physician.id },
       "clock-skew",
