@@ -40,6 +40,20 @@ describe("a PDF", () => {
     expect(await look(page)).toMatchObject({ width: 1550, height: 1550 });
   });
 
+  test("that outruns its time or memory is refused, and never drawn in part", async () => {
+    const pdf = await PDFDocument.create();
+    const photo = await pdf.embedJpg(await plain(4300, 4300).jpeg().toBuffer());
+    pdf.addPage([600, 600]).drawImage(photo, { width: 600, height: 600 });
+    const file = await pdf.save();
+    for (const budget of [
+      { timeMs: 1, pdfMemoryMb: 512 },
+      { timeMs: 120_000, pdfMemoryMb: 32 },
+    ]) {
+      await expect(convertToPages(file, budget)).rejects.toMatchObject({ code: "material_too_complex" });
+    }
+    expect((await look((await convertToPages(file))[0])).colour).toEqual([1, 0, 0]);
+  });
+
   test("that only forbids editing opens without a password", async () => {
     const file = await pdfOf([[600, 800]], (pdf) => pdf.encrypt({ ownerPassword: "owner" }));
     expect(await convertToPages(file)).toHaveLength(1);

@@ -3,8 +3,7 @@ import { MAX_MATERIAL_PAGES, Refusal } from "@fieldvisit/shared";
 import pLimit from "p-limit";
 
 const MAX_MEGAPIXELS = 64;
-const TIME_LIMIT_MS = 120_000;
-const PDF_MEMORY_MB = 512;
+const BUDGET = { timeMs: 120_000, pdfMemoryMb: 512 };
 const WASM_PAGES_PER_MB = 16;
 
 const PROBLEMS = {
@@ -27,13 +26,13 @@ export interface ConversionJob {
 const inTurn = pLimit(2);
 
 /** In a process of its own, a file that is slow, greedy or crashes a decoder holds up no other request. */
-function runConverter(job: ConversionJob): Promise<ConversionResult> {
+function runConverter(job: ConversionJob, { timeMs, pdfMemoryMb }: typeof BUDGET): Promise<ConversionResult> {
   return new Promise((resolve, reject) => {
     const converter = fork(new URL("./converter.js", import.meta.url), {
-      execArgv: [`--wasm-max-mem-pages=${PDF_MEMORY_MB * WASM_PAGES_PER_MB}`],
+      execArgv: [`--wasm-max-mem-pages=${pdfMemoryMb * WASM_PAGES_PER_MB}`],
       serialization: "advanced",
       stdio: ["ignore", "ignore", "inherit", "ipc"],
-      timeout: TIME_LIMIT_MS,
+      timeout: timeMs,
       killSignal: "SIGKILL",
     });
     converter.once("message", (result) => resolve(result as ConversionResult));
@@ -42,14 +41,15 @@ function runConverter(job: ConversionJob): Promise<ConversionResult> {
       if (signal) resolve({ problem: "too_complex" });
       else reject(new Error(`The material converter exited with code ${code}`));
     });
-    converter.send(job);
+    // Sending fails only if the process has ended, which "close" accounts for.
+    converter.send(job, () => undefined);
   });
 }
 
 /** A PDF or an image as WebP pages. Throws a Refusal that says what is wrong with the file. */
-export async function convertToPages(file: Uint8Array): Promise<Uint8Array[]> {
+export async function convertToPages(file: Uint8Array, budget = BUDGET): Promise<Uint8Array[]> {
   const job = { file, maxPages: MAX_MATERIAL_PAGES, maxImagePixels: MAX_MEGAPIXELS * 1e6 };
-  const result = file.length > 0 ? await inTurn(runConverter, job) : { problem: "unsupported" as const };
+  const result = file.length > 0 ? await inTurn(runConverter, job, budget) : { problem: "unsupported" as const };
   if ("problem" in result) throw new Refusal(`material_${result.problem}`, PROBLEMS[result.problem]);
   return result.pages;
 }

@@ -15,6 +15,19 @@ sharp.cache(false);
 sharp.block({ operation: ["VipsForeignLoad"] });
 sharp.unblock({ operation: ["VipsForeignLoadPngBuffer", "VipsForeignLoadJpegBuffer", "VipsForeignLoadWebpBuffer"] });
 
+// Out of memory, PDFium may leave a picture out and report nothing. Ending here has the file refused instead.
+/** Node's types leave WebAssembly out. @type {{ grow: (pages: number) => number }} */
+const memory = Reflect.get(globalThis, "WebAssembly").Memory.prototype;
+const { grow } = memory;
+memory.grow = function (pages) {
+  try {
+    return grow.call(this, pages);
+  } catch (error) {
+    process.kill(process.pid, "SIGKILL");
+    throw error;
+  }
+};
+
 /** @type {(width: number, height: number, maxScale: number) => { width: number, height: number }} */
 function pageSize(width, height, maxScale) {
   const scale = Math.min(maxScale, Math.sqrt(PAGE_PIXELS / (width * height)), LONGEST_SIDE / Math.max(width, height));
