@@ -1,3 +1,4 @@
+import { MAX_LIST_LENGTH } from "../limits";
 import type { Correction, StockMovement, Visit } from "../schemas/records";
 import type { Delivery, VisitCorrectionPayload } from "../schemas/visitPayloads";
 import { Refusal } from "../wire/errors";
@@ -51,6 +52,9 @@ export function correctVisit(
   if (payload.voidDeliveryIds.some((id) => !known.has(id))) {
     throw new Refusal("unknown_delivery", "That delivery is not part of this visit");
   }
+  if (payload.deliveries.some((line) => payload.voidDeliveryIds.includes(line.id))) {
+    throw new Refusal("id_taken", "A delivery that replaces a voided one needs an id of its own");
+  }
 
   const correction: Correction = {
     id: correctionId,
@@ -74,6 +78,9 @@ export function correctVisit(
   };
   if (next.outcome === "absent" && next.deliveries.length > 0) {
     throw new Refusal("samples_while_absent", "Samples cannot be delivered to an absent physician");
+  }
+  if (next.deliveries.length > MAX_LIST_LENGTH) {
+    throw new Refusal("too_many_deliveries", `A visit has at most ${MAX_LIST_LENGTH} deliveries`);
   }
   if (movements.length > 0) {
     next = withFlag(withFlag(next, "corrected", true), "unsigned", lacksSignature(next, needsSignature));
