@@ -1,12 +1,10 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { type Database, pings, positions } from "@fieldvisit/db";
 import { earlier, type Payload } from "@fieldvisit/shared";
-import { subDays } from "date-fns/subDays";
 import { sql } from "drizzle-orm";
 import type { Services } from "../lib/services";
 import type { Upsert } from "./handler";
 
-const KEEP_DAYS = 90;
 /** Pings that arrive within this time of a write share the next: a commit each would keep the embedded engine busy. */
 const WRITE_GAP_MS = 100;
 
@@ -21,14 +19,10 @@ interface Group {
 
 const latestGroup = new WeakMap<Database, Group>();
 
-/** Also clears some old ones. In order of representative, so that two processes cannot deadlock. */
-async function writePings({ database, now }: Services, given: Ping[]): Promise<void> {
+/** In order of representative, so that two processes cannot deadlock. */
+async function writePings({ database }: Services, given: Ping[]): Promise<void> {
   await database.db.execute(sql`
-    with expired as (
-      delete from ${pings} where ctid = any(array(
-        select ctid from ${pings} where at < ${subDays(now(), KEEP_DAYS).toISOString()}
-        order by at limit 1000 for update skip locked))
-    ), added as (
+    with added as (
       insert into ${pings} (rep_id, op_id, lat, lng, accuracy_m, at)
       select * from json_to_recordset(${JSON.stringify(given)})
         as given("repId" uuid, id uuid, lat float8, lng float8, "accuracyM" float8, at timestamptz)
