@@ -143,6 +143,13 @@ describe("ops", () => {
     expect((await rep.pullAll()).visits).toEqual([]);
   });
 
+  test("the longest message fits in a frame, even with every character escaped", async () => {
+    const socket = await connect(company.rep);
+    const op = { ...upsertOp("message", { toUserId: company.supervisor.id, text: "TEXT" }), createdAt: NOW };
+    socket.ws.send(JSON.stringify({ type: "message:send", data: op }).replace("TEXT", "\\ud83d\\ude00".repeat(10_000)));
+    expect(await socket.until("ack", 1)).toEqual([{ id: op.id, ok: true }]);
+  });
+
   test("a frame over the limit closes the socket", async () => {
     const socket = await connect(company.rep);
     socket.ws.send("x".repeat(MAX_FRAME_BYTES + 1));

@@ -10,8 +10,8 @@ import { Connection } from "./connection";
 import { isSocketRequest, refuse, serveWithoutUpgrade, tokenOf } from "./handshake";
 import { confirmEach, Hub } from "./hub";
 
-/** The longest message with every character escaped, and its envelope. */
-export const MAX_FRAME_BYTES = 64 * 1024;
+/** The longest message with every character escaped as a surrogate pair, and its envelope. */
+export const MAX_FRAME_BYTES = 128 * 1024;
 const CLOSE_GOING_AWAY = 1001;
 
 export interface Realtime {
