@@ -1,6 +1,6 @@
 import { gunzipSync, gzipSync } from "node:zlib";
 import { openDatabase } from "@fieldvisit/db";
-import { MAX_BATCH_BYTES } from "@fieldvisit/shared";
+import { MAX_BATCH_BYTES, payloadSchemas } from "@fieldvisit/shared";
 import { sql } from "drizzle-orm";
 import { drizzle } from "drizzle-orm/node-postgres";
 import { expect, test, vi } from "vitest";
@@ -46,6 +46,38 @@ test("malformed requests get 400 in the error shape", async () => {
   ];
   expect(new Set(await Promise.all(replies.map(answer)))).toEqual(new Set(["400 invalid_input"]));
   expect(await answer(api.fetch("/nowhere"))).toBe("404 not_found");
+});
+
+test("a body in another encoding is refused, not garbled", async () => {
+  const op = upsertOp("logEntry", { date: TODAY, type: "note", text: "Peña", updatedAt: NOW });
+  const rename = { ...jsonInit("PATCH", {}), body: Buffer.from('{"name":"Peña"}', "latin1") };
+  expect(await answer(postOps(Buffer.from(batch([{ ...op, createdAt: NOW }]), "latin1")))).toBe("400 invalid_input");
+  expect(await answer(c.admin.fetch(`/users/${c.rep.id}`, rename))).toBe("400 invalid_input");
+});
+
+test("a misspelt option imports nothing", async () => {
+  const file = { method: "POST", body: "externalId,name\n1,Newex" };
+  expect(await answer(c.admin.fetch("/erp/import?kind=products&dryrun=true", file))).toBe("400 invalid_input");
+});
+
+test("null stands for a blank in optional text", async () => {
+  const id = await c.addPhysician(c.admin, { institution: null, phone: "555", city: "Lima" });
+  await c.rep.put("physician", { phone: null, updatedAt: NOW }, id);
+  const visitId = await c.rep.put("visit", c.completed({ note: "Kept", nextStep: "Call" }));
+  await c.rep.put("visitCorrection", { updatedAt: NOW, nextStep: null, reason: null }, visitId);
+  const { physicians, visits } = await c.rep.pullAll();
+  expect(physicians.find((row) => row.id === id)).toMatchObject({ institution: "", phone: "", city: "Lima" });
+  expect(visits).toMatchObject([{ note: "Kept", nextStep: "" }]);
+});
+
+test("the API description gives each entity's payload", async () => {
+  const { paths } = await (await api.fetch("/openapi.json")).json();
+  const ops = paths["/ops"].post.requestBody.content["application/json"].schema.properties.ops.items.anyOf;
+  const payloads = Object.fromEntries(
+    ops.map(({ properties }) => [properties.entity.enum ?? "any", properties.payload]),
+  );
+  expect(Object.keys(payloads)).toEqual([...Object.keys(payloadSchemas), "any"]);
+  expect(payloads.message.required).toEqual(["toUserId", "text"]);
 });
 
 test("a malformed op refuses only itself", async () => {

@@ -6,6 +6,7 @@ import {
   opEnvelope,
   opsReply,
   opsRequest,
+  payloadSchemas,
   syncPage,
 } from "@fieldvisit/shared";
 import * as z from "zod";
@@ -30,6 +31,13 @@ async function pageAfterOps({ services, viewer }: AppEnv["Variables"], since: st
   return page && page.length <= MAX_PAGE_CHARACTERS ? page : undefined;
 }
 
+const describedOp = z.union([
+  ...Object.entries(payloadSchemas).map(([entity, payload]) =>
+    opEnvelope.extend({ entity: z.literal(entity), op: z.literal("upsert"), payload }),
+  ),
+  opEnvelope.extend({ op: z.literal("delete") }),
+]);
+
 export const opsRoutes = createRouter();
 
 // Described apart from its handler, because the body may be gzipped and each op is checked on its own.
@@ -38,7 +46,7 @@ opsRoutes.openAPIRegistry.registerPath({
   path: "/ops",
   summary: "Apply queued ops in order",
   security: bearer,
-  request: { body: jsonBody(opsRequest.extend({ ops: z.array(opEnvelope).max(MAX_OPS_PER_BATCH) })) },
+  request: { body: jsonBody(opsRequest.extend({ ops: z.array(describedOp).max(MAX_OPS_PER_BATCH) })) },
   responses: {
     200: json(opsReply.extend({ page: syncPage.optional() }), "A result for each op, in order"),
     ...errorResponses,

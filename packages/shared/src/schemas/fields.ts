@@ -15,6 +15,13 @@ export const requiredLine = (max: number, message: string): z.ZodString => line(
 export const longText = storable().max(MAX_TEXT_LENGTH, tooLong(MAX_TEXT_LENGTH));
 export const requiredText = longText.refine((value) => value.trim() !== "", "Write something first");
 
+/** Text that may be left out. Scripts write a blank as null. */
+export const optionalText = (text: z.ZodType<string, string>): z.ZodOptional<z.ZodType<string, string | null>> =>
+  text
+    .nullable()
+    .transform((value) => value ?? "")
+    .optional();
+
 export const id = z.guid("Expected a UUID").toLowerCase();
 export const idList = z
   .array(id)

@@ -17,9 +17,19 @@ export const physicianFields = z.object({
   externalId: field.externalId,
 });
 
+const { institution, address, city, phone, officeHours } = physicianFields.required().shape;
+
 export const physicianPayload = physicianFields
   .partial()
-  .extend({ updatedAt: field.instant, status: field.physicianStatus.optional() })
+  .extend({
+    institution: field.optionalText(institution),
+    address: field.optionalText(address),
+    city: field.optionalText(city),
+    phone: field.optionalText(phone),
+    officeHours: field.optionalText(officeHours),
+    updatedAt: field.instant,
+    status: field.physicianStatus.optional(),
+  })
   .refine(({ lat, lng }) => typeof lat === typeof lng, { path: ["lng"], error: "Give both latitude and longitude" });
 
 export const physicianReviewPayload = z

@@ -74,10 +74,10 @@ export const visitPayload = z.discriminatedUnion("status", [started, completed, 
 export const visitCorrectionPayload = z
   .object({
     updatedAt: field.instant,
-    note: field.longText.optional(),
-    nextStep: field.longText.optional(),
+    note: field.optionalText(field.longText),
+    nextStep: field.optionalText(field.longText),
     outcome: field.outcome.optional(),
-    reason: field.line(1000).optional(),
+    reason: field.optionalText(field.line(1000)),
     voidDeliveryIds: field.idList.default([]),
     deliveries: deliveries.default([]),
   })

@@ -42,8 +42,9 @@ const columnMatching = z
   })
   .pipe(z.record(z.string(), z.string(COLUMNS_FORM), COLUMNS_FORM));
 
+// Strict, because a misspelt dryRun would otherwise import the file for real.
 export const importQuery = z
-  .object({
+  .strictObject({
     kind: importKind,
     dryRun: z.stringbool().optional().describe("Report what would happen, and save nothing"),
     skipInvalid: z.stringbool().optional().describe("Save the rows that have no error"),
