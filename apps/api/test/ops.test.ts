@@ -64,6 +64,12 @@ describe("physicians", () => {
     });
   });
 
+  test("a representative who sends the whole record does not outdate a supervisor's edit", async () => {
+    await c.rep.apply(edit({ name: "Dr. Sample", lat: 4.6533, lng: -74.0836, phone: "5" }, NOW));
+    await c.supervisor.apply(edit({ name: "Dr. Renamed", lat: 1, lng: 2 }, at("12:00")));
+    expect(await physician(c.physicianId)).toMatchObject({ name: "Dr. Renamed", lat: 1, lng: 2, phone: "5" });
+  });
+
   test("a merge moves visits and stops, and redirects later ops", async () => {
     const [duplicate, pending, other] = [
       await c.addPhysician(c.rep),

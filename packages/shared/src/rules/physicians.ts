@@ -59,7 +59,9 @@ export function permittedEdit(physician: Physician, role: Role, payload: Payload
   if (locationOf(physician) && changed.some((field) => field === "lat" || field === "lng")) {
     throw new Refusal("location_already_set", "This physician already has a location. Ask your supervisor to move it");
   }
-  return edit;
+  // A locked field that is only repeated must not count as a later edit, or it would beat a supervisor's.
+  const open: readonly string[] = locationOf(physician) ? REP_EDITABLE_FIELDS : [...OPEN_TO_REPS];
+  return Object.fromEntries(Object.entries(edit).filter(([field]) => open.includes(field)));
 }
 
 /** What an edit must carry: only what differs, so that it undoes nobody else's. Coordinates go as a pair. */
