@@ -8,7 +8,7 @@ import { Touchable } from "./Touchable";
 
 interface SectionProps {
   title: string;
-  /** A muted note at the right, such as a count. */
+  /** A muted note, such as a count: at the right, unless an action is there. */
   note?: string;
   action?: Omit<Action, "icon">;
   children?: ReactNode;
@@ -23,7 +23,7 @@ export function Section({ title, note, action, children }: SectionProps): ReactN
           {title}
         </Text>
         {!!note && (
-          <Text variant="caption" muted>
+          <Text variant="caption" muted style={action && styles.besideTitle}>
             {note}
           </Text>
         )}
@@ -43,6 +43,7 @@ export function Section({ title, note, action, children }: SectionProps): ReactN
 const styles = StyleSheet.create({
   section: { gap: space.sm },
   label: { paddingHorizontal: space.xs, paddingTop: space.sm, paddingBottom: 2 },
+  besideTitle: { flexGrow: 1 },
   action: {
     justifyContent: "center",
     alignItems: "flex-end",

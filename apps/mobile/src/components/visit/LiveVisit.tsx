@@ -1,9 +1,8 @@
 import { visitBrief, visitShelf } from "@fieldvisit/device";
-import Lightbulb from "lucide-react-native/icons/lightbulb";
 import { memo, type ReactNode, useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { ConnectionBadge } from "@/components/sync/ConnectionBadge";
-import { Notice, QueryView, Screen, Section } from "@/components/ui";
+import { QueryView, Screen, Section } from "@/components/ui";
 import { useDeviceQuery } from "@/hooks/device";
 import { useDraft } from "@/hooks/openVisit";
 import { EndVisit } from "./EndVisit";
@@ -47,10 +46,7 @@ export function LiveVisit(): ReactNode {
       <QueryView query={{ ...shelfQuery, data: brief === undefined ? undefined : shelfQuery.data }}>
         {(shelf) => (
           <>
-            <VisitHero physician={brief?.physician} />
-            {!!lastMeeting?.nextStep && (
-              <Notice icon={Lightbulb} title={t("visit.planned")} message={lastMeeting.nextStep} />
-            )}
+            <VisitHero physician={brief?.physician} plan={lastMeeting?.nextStep} />
             <ProductsSection shelf={shelf} lastPresented={lastMeeting?.productIdsPresented} />
             <SignatureRow shelf={shelf} />
             {settled && <PromotionsSection running={shelf.promotions} unseen={brief?.newPromotions ?? []} />}

@@ -40,7 +40,7 @@ export function MissedButton({ record, allowed = () => true }: MissedButtonProps
   }));
   return (
     <>
-      <Button variant="soft" tone="neutral" icon={CalendarX} label={label} onPress={() => setOpen(allowed())} />
+      <Button variant="soft" icon={CalendarX} label={label} onPress={() => setOpen(allowed())} />
       <Sheet
         open={open}
         title={t("visit.missed.title")}

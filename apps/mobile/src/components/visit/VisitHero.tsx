@@ -4,8 +4,7 @@ import MapPinPlus from "lucide-react-native/icons/map-pin-plus";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { physicianDetail } from "@/components/physicians/PhysicianRow";
-import { Card, Hero, Notice, Text, toast } from "@/components/ui";
+import { Card, Hero, Inline, Notice, Text, toast } from "@/components/ui";
 import { useCommand } from "@/hooks/command";
 import { useDevice } from "@/hooks/device";
 import { useDraft } from "@/hooks/openVisit";
@@ -25,8 +24,14 @@ function Figure({ label, children }: { label: string; children: ReactNode }): Re
   );
 }
 
-/** Who, for how long and how far away, then whatever about the start will be flagged. */
-export function VisitHero({ physician }: { physician: Physician | undefined }): ReactNode {
+interface VisitHeroProps {
+  physician: Physician | undefined;
+  /** The next step that was noted at the last visit. */
+  plan: string | undefined;
+}
+
+/** Who, for how long, how far away and what will be flagged. It is kept short, so that the products show under it. */
+export function VisitHero({ physician, plan }: VisitHeroProps): ReactNode {
   const { t } = useTranslation();
   const { visit } = useDevice();
   const fix = useDraft((draft) => draft.fix);
@@ -42,24 +47,28 @@ export function VisitHero({ physician }: { physician: Physician | undefined }): 
 
   return (
     <>
-      <Hero
-        overline={t("visit.inProgress")}
-        title={physician?.name ?? t("today.unknownPhysician")}
-        subtitle={physician && physicianDetail(physician)}
-      >
-        <Card style={styles.figures}>
-          <Figure label={t("visit.elapsed")}>
-            <Elapsed since={startedAt} variant="heading" />
-          </Figure>
-          <Figure label={t("visit.fromOffice")}>
-            <Text variant="heading">{distance === null ? t("visit.unknown") : formatDistance(distance)}</Text>
-          </Figure>
-          <Figure label={t("visit.accuracy")}>
-            <Text variant="heading">±{formatDistance(fix.accuracyM)}</Text>
-          </Figure>
+      <Hero overline={t("visit.inProgress")} title={physician?.name ?? t("today.unknownPhysician")}>
+        <Card style={styles.panel}>
+          <Inline>
+            <Figure label={t("visit.elapsed")}>
+              <Elapsed since={startedAt} variant="title" />
+            </Figure>
+            <Figure label={t("visit.fromOffice")}>
+              <Text variant="title">{distance === null ? t("visit.unknown") : formatDistance(distance)}</Text>
+            </Figure>
+            <Figure label={t("visit.accuracy")}>
+              <Text variant="title">±{formatDistance(fix.accuracyM)}</Text>
+            </Figure>
+          </Inline>
+          {!canPlace && <VisitFlags compact flags={flags} />}
+          {!!plan && (
+            <Text variant="detail" numberOfLines={3}>
+              {t("visit.planned", { plan })}
+            </Text>
+          )}
         </Card>
       </Hero>
-      {canPlace ? (
+      {canPlace && (
         <Notice
           tone="warning"
           icon={MapPinPlus}
@@ -67,14 +76,12 @@ export function VisitHero({ physician }: { physician: Physician | undefined }): 
           message={t("visit.place.message")}
           action={{ label: t("visit.place.action"), onPress: place.run }}
         />
-      ) : (
-        <VisitFlags flags={flags} />
       )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  figures: { flexDirection: "row", flexWrap: "wrap", paddingVertical: space.md },
+  panel: { paddingVertical: space.md, gap: space.sm },
   figure: { flexGrow: 1, maxWidth: "100%" },
 });

@@ -14,7 +14,6 @@ export const today = {
   objectiveOver: "Objective for {{from}} to {{to}}",
   routeProgress: "Completed on the route",
   greeting: "Hello, {{name}}",
-  ofGoal: "of goal",
   nextStop: "Next stop · {{order}} of {{total}}",
   start: "Start visit",
   startWith: "Start visit with {{name}}",

@@ -12,7 +12,7 @@ export const visitRecord = {
     "low-accuracy": { label: "Weak GPS fix", meaning: "The position may be out by more than {{lowAccuracy}}." },
     "stale-fix": { label: "Old GPS fix", meaning: "The position was taken more than {{staleFix}} before the start." },
     "mock-location": { label: "Simulated location", meaning: "The device reported that the position was simulated." },
-    "left-open": { label: "Left open", meaning: "Closed more than {{leftOpenHours}} hours after it started." },
+    "left-open": { label: "Left open", meaning: "Ended more than {{leftOpenHours}} hours after it started." },
     unsigned: { label: "Not signed", meaning: "A sample that needs the physician's signature has none." },
     corrected: { label: "Samples corrected", meaning: "The samples were changed after the visit was closed." },
     "clock-skew": {
