@@ -1,6 +1,5 @@
 import { randomUUID } from "node:crypto";
-import type { Page } from "@playwright/test";
-import { expectAccessible } from "./support/accessibility";
+import { expectAccessible, expectToHold } from "./support/accessibility";
 import { button, cutApi, openSection, shown, signIn } from "./support/app";
 import { today } from "./support/company";
 import { expect, test } from "./support/fixtures";
@@ -11,20 +10,6 @@ const TWO_PAGES = `%PDF-1.4
 2 0 obj<</Type/Pages/Kids[3 0 R 4 0 R]/Count 2>>endobj
 ${[3, 4].map((n) => `${n} 0 obj<</Type/Page/Parent 2 0 R/MediaBox[0 0 200 280]>>endobj`).join("\n")}
 trailer<</Root 1 0 R>>`;
-
-/** On a tablet, at 320 points with text at 200%, and back on a phone. */
-async function expectToHold(page: Page) {
-  for (const [width, fontSize] of [
-    [820, ""],
-    [320, "200%"],
-    [390, ""],
-  ] as const) {
-    await page.setViewportSize({ width, height: 844 });
-    await page.evaluate((size) => (document.documentElement.style.fontSize = size), fontSize);
-    await expect.poll(() => page.evaluate(() => document.documentElement.scrollWidth)).toBeLessThanOrEqual(width);
-  }
-  await expectAccessible(page);
-}
 
 test("material is shown page by page after a restart offline", async ({ page, company }) => {
   const { materialUrl } = await company.admin.call("/materials", new TextEncoder().encode(TWO_PAGES));

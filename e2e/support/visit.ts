@@ -5,7 +5,7 @@ import { CLINIC, type Company, type Person, today } from "./company";
 export const PHYSICIAN = "Dr. Ada Sample";
 
 /** A visit of 40 days ago: before any period that a test counts. */
-export function longAgo() {
+function longAgo() {
   const at = new Date(Date.now() - 40 * 86_400_000).toISOString();
   return { localDate: today(-40), startedAt: at, endedAt: at };
 }
