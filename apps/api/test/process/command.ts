@@ -17,13 +17,17 @@ function scratchFolder() {
 export interface Place {
   cwd: string;
   env?: Record<string, string>;
+  nodeFlags?: string[];
 }
 
 export const emptyPlace = (env = {}): Place => ({ cwd: scratchFolder(), env });
 export const withEnv = (place: Place, env): Place => ({ ...place, env: { ...place.env, ...env } });
 
-function launch({ cwd, env }: Place, args: string[]) {
-  const child = spawn(process.execPath, [inject("bundle"), ...args], { cwd, env: { PATH: process.env.PATH, ...env } });
+function launch({ cwd, env, nodeFlags = [] }: Place, args: string[]) {
+  const child = spawn(process.execPath, [...nodeFlags, inject("bundle"), ...args], {
+    cwd,
+    env: { PATH: process.env.PATH, ...env },
+  });
   const printed = { stdout: "", stderr: "" };
   child.stdout.on("data", (chunk) => (printed.stdout += chunk));
   child.stderr.on("data", (chunk) => (printed.stderr += chunk));
