@@ -4,7 +4,6 @@ import * as schema from "./schema";
 export { type Database, type Db, queryRows } from "./database";
 export { FolderInUseError } from "./engines/embedded";
 export { isUnavailable } from "./engines/postgres";
-export { ensureSystemRows } from "./migrate";
 export { type DatabaseOptions, openDatabase } from "./open";
 export * from "./schema";
 

@@ -7,7 +7,7 @@ import { clock, settings } from "./schema";
 const MIGRATION_LOCK = 4_172_903;
 
 /** Adds the rows that every database has exactly one of, unless they are there. */
-export async function ensureSystemRows(db: Db): Promise<void> {
+async function ensureSystemRows(db: Db): Promise<void> {
   const generated = { tokenSecret: randomBytes(32).toString("base64url"), epoch: randomUUID() };
   await db.insert(settings).values(generated).onConflictDoNothing();
   await db.insert(clock).values({ tick: 0 }).onConflictDoNothing();

@@ -1,12 +1,11 @@
 export { ApiClient, type SessionKeeper, signIn } from "./api/ApiClient";
-export { bytes, jsonAs, noContent, type RequestOptions, type Server, streamedBytes } from "./api/request";
+export { jsonAs, noContent, type RequestOptions, type Server, streamedBytes } from "./api/request";
 export { RequestError } from "./api/RequestError";
 export { Device, type Query } from "./Device";
 export { type MaterialCopy, Materials } from "./materials/Materials";
 export { announceNewMessages, type IncomingMessage } from "./live/announce";
 export { LiveLink, type OpenSocket } from "./live/LiveLink";
 export {
-  acknowledgeSharing,
   isSharingExplained,
   LocationSharing,
   type Locator,

@@ -28,7 +28,7 @@ export async function loadViewer(db: Db, userId: string, condition?: SQL): Promi
   return viewer;
 }
 
-export const canSeeRep = (viewer: Viewer, repId: string): boolean => viewer.repIds?.includes(repId) ?? true;
+const canSeeRep = (viewer: Viewer, repId: string): boolean => viewer.repIds?.includes(repId) ?? true;
 
 export function assertCanSeeRep(viewer: Viewer, repId: string): void {
   if (!canSeeRep(viewer, repId)) throw new Refusal("forbidden", "That belongs to someone outside your team");

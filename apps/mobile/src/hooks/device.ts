@@ -26,8 +26,8 @@ export const useMe = (): User => required(use(UserContext));
 const queryIds = new Map<unknown, number>();
 const topicsByQuery = new Map<string, ReadonlySet<Topic>>();
 
-/** For `prefetchQuery`. `query` must be a module-level function, and `args` plain JSON. */
-export function deviceQuery<Args extends unknown[], Result>(
+/** `query` must be a module-level function, and `args` plain JSON. */
+function deviceQuery<Args extends unknown[], Result>(
   device: Device,
   query: Query<Args, Result>,
   ...args: Args

@@ -32,7 +32,7 @@ const SHIFT = "shiftStartedAt";
 const LAST_PING = "lastPing";
 
 export const isSharingExplained = async (db: Reader): Promise<boolean> => (await db.setting(EXPLAINED)) === true;
-export const acknowledgeSharing = (db: Writer): Promise<void> => db.setSetting(EXPLAINED, true);
+const acknowledgeSharing = (db: Writer): Promise<void> => db.setSetting(EXPLAINED, true);
 
 async function standing(db: Reader, now: Date): Promise<{ shares: boolean; shift: string | null; over: boolean }> {
   const shares = (await db.me()).role === "rep" && (await isSharingExplained(db));

@@ -1,7 +1,7 @@
 import Check from "lucide-react-native/icons/check";
 import type { ReactNode } from "react";
 import { makeStyles, radius, space, useTheme } from "@/theme";
-import { toggled, type Option } from "./option";
+import type { Option } from "./option";
 import { Inline } from "./Stack";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -45,21 +45,16 @@ export function Chip({
   );
 }
 
-interface ChipsProps<Value extends string, Chosen, Next> {
+interface ChipsProps<Value extends string> {
   /** The group's spoken name. */
   label: string;
   options: readonly Option<Value>[];
-  value: Chosen;
-  onChange: (value: Next) => void;
+  value: Value | null | undefined;
+  onChange: (value: Value) => void;
 }
 
 /** Wrapping chips, of which one is chosen. */
-export function Chips<Value extends string>({
-  label,
-  options,
-  value,
-  onChange,
-}: ChipsProps<Value, Value | null | undefined, Value>): ReactNode {
+export function Chips<Value extends string>({ label, options, value, onChange }: ChipsProps<Value>): ReactNode {
   return (
     <Inline role="radiogroup" aria-label={label}>
       {options.map((option) => (
@@ -69,27 +64,6 @@ export function Chips<Value extends string>({
           role="radio"
           checked={option.value === value}
           onPress={() => onChange(option.value)}
-        />
-      ))}
-    </Inline>
-  );
-}
-
-/** Wrapping chips, of which any number are chosen; the value keeps the order of choosing. */
-export function MultiChips<Value extends string>({
-  label,
-  options,
-  value,
-  onChange,
-}: ChipsProps<Value, readonly Value[], Value[]>): ReactNode {
-  return (
-    <Inline role="group" aria-label={label}>
-      {options.map((option) => (
-        <Chip
-          key={option.value}
-          {...option}
-          checked={value.includes(option.value)}
-          onPress={() => onChange(toggled(value, option.value))}
         />
       ))}
     </Inline>

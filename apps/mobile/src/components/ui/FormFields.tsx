@@ -2,7 +2,7 @@ import { useState, type ReactNode } from "react";
 import { useController, type Control, type FieldPath, type FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Chips } from "./Chips";
-import { DateField, TimeField, type DateFieldProps } from "./DateField";
+import { DateField, type DateFieldProps } from "./DateField";
 import { Field, type FieldProps } from "./Field";
 import type { Option } from "./option";
 import { MultiSelectField, SelectField, type MultiSelectFieldProps, type SelectFieldProps } from "./SelectField";
@@ -98,16 +98,6 @@ export function FormDate<Values extends FieldValues, Output>({
 }: Bound<DateFieldProps, Values, Output>): ReactNode {
   const { field, fieldState } = useController({ control, name });
   return <DateField {...props} value={field.value ?? ""} onChange={field.onChange} error={fieldState.error?.message} />;
-}
-
-/** `TimeField` in a form. */
-export function FormTime<Values extends FieldValues, Output>({
-  control,
-  name,
-  ...props
-}: Bound<Omit<DateFieldProps, "min" | "max">, Values, Output>): ReactNode {
-  const { field, fieldState } = useController({ control, name });
-  return <TimeField {...props} value={field.value ?? ""} onChange={field.onChange} error={fieldState.error?.message} />;
 }
 
 /** `SelectField` in a form; `clearable` lets it go back to `null`. */

@@ -1,6 +1,5 @@
 export const common = {
   appName: "FieldVisit",
-  add: "Add",
   back: "Back",
   cancel: "Cancel",
   clear: "Clear",
