@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { getFocusedRouteNameFromRoute, useNavigationState } from "@react-navigation/native";
 import LayoutGrid from "lucide-react-native/icons/layout-grid";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -20,6 +21,10 @@ export function HomeTabs(): ReactNode {
   const wide = useIsWide();
   const counts = useWaitingCounts(role);
   const { tabs, more } = menuOf(role);
+  // When a tablet is turned or a window narrowed, the section on screen keeps its tab until it is left.
+  const kept = useNavigationState(({ routes: [home] }) =>
+    home && !wide ? more.find(({ name }) => name === getFocusedRouteNameFromRoute(home))?.name : undefined,
+  );
   useNotificationTaps();
   const waitingUnderMore = more.reduce((sum, { name }) => sum + (counts[name] ?? 0), 0);
   return (
@@ -27,7 +32,7 @@ export function HomeTabs(): ReactNode {
       screenOptions={useTabScreenOptions()}
       tabBar={(props) => <TabBar {...props} accessory={<OpenVisitBar />} />}
     >
-      {(wide ? [...tabs, ...more] : tabs).map(({ name, icon, screen }) => (
+      {[...tabs, ...more.filter(({ name }) => wide || name === kept)].map(({ name, icon, screen }) => (
         <Tabs.Screen
           key={name}
           name={name}

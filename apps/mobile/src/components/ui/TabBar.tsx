@@ -146,9 +146,9 @@ const useStyles = makeStyles(({ colors, tones, shadows }) => ({
     backgroundColor: colors.card,
   },
   brand: { flexShrink: 0, paddingHorizontal: space.xl },
-  sideTabs: { gap: space.xs, padding: space.xs },
+  sideTabs: { padding: space.xs },
   sideTab: {
-    minHeight: 48,
+    minHeight: 44,
     flexDirection: "row",
     alignItems: "center",
     gap: space.md,

@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useCallback, useRef } from "react";
+import { useCallback, useEffect, useRef } from "react";
 import { i18n } from "@/i18n";
+import { askBeforeUnload } from "@/lib/unload";
 import { confirm } from "./ConfirmDialog";
 
 /** Asks whether unsaved input may be thrown away. A sheet with a form calls it before closing. */
@@ -24,6 +25,8 @@ export function useLeaveGuard(dirty: boolean): () => void {
     if (released.current) leave();
     else void confirmDiscard().then((discard) => discard && leave());
   });
+
+  useEffect(() => (dirty ? askBeforeUnload() : undefined), [dirty]);
 
   return useCallback(() => {
     released.current = true;
