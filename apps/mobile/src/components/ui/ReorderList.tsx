@@ -7,7 +7,7 @@ import { AccessibilityInfo, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { haptics } from "@/lib/haptics";
-import { makeStyles, space, useTheme, type Tone } from "@/theme";
+import { makeStyles, space, useTextLength, useTheme, type Tone } from "@/theme";
 import { useCardStyles } from "./Card";
 import { IconButton } from "./IconButton";
 import { IconTile } from "./IconTile";
@@ -48,6 +48,7 @@ export function ReorderList<Item>({
 }: ReorderListProps<Item>): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const flexBasis = useTextLength(120);
   const heightByKey = useRef(new Map<string, number>());
   const [drag, setDrag] = useState<{ from: number; to: number; height: number } | null>(null);
 
@@ -86,7 +87,7 @@ export function ReorderList<Item>({
             move(item, landingIndex(heights(), index, distance));
           }}
         >
-          <View style={styles.content}>{renderItem(item)}</View>
+          <View style={[styles.content, { flexBasis }]}>{renderItem(item)}</View>
           <View style={styles.buttons}>
             <IconButton
               variant="plain"
@@ -177,6 +178,6 @@ const useStyles = makeStyles(({ shadows, tones }) => ({
   lifted: { borderColor: tones.primary.ink, boxShadow: shadows.raised },
   handle: { flexDirection: "row", alignItems: "center", paddingLeft: 2, paddingRight: space.md, cursor: "pointer" },
   rest: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "flex-end" },
-  content: { flexGrow: 1, flexShrink: 1, flexBasis: 120, paddingVertical: space.md },
+  content: { flexGrow: 1, flexShrink: 1, paddingVertical: space.md },
   buttons: { flexDirection: "row" },
 }));

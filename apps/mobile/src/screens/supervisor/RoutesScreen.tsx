@@ -23,12 +23,14 @@ import { useToday } from "@/hooks/time";
 import { formatDay } from "@/i18n";
 import { initialsOf } from "@/lib/initials";
 import { useAppNavigation } from "@/navigation/routes";
+import { useTextLength } from "@/theme";
 
 export function RoutesScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const unsentPill = useUnsentPill();
   const today = useToday();
+  const flexBasis = useTextLength(160);
   const [typed, setTyped] = useState(today);
   // Older routes are not on the device, and would look like days with none.
   const oldest = shiftDay(today, -HISTORY_DAYS.supervisor);
@@ -49,7 +51,7 @@ export function RoutesScreen(): ReactNode {
       scroll={false}
       toolbar={
         <Inline style={styles.days}>
-          <View style={styles.date}>
+          <View style={[styles.date, { flexBasis }]}>
             <DateField label={t("planning.date")} value={typed} min={oldest} onChange={setTyped} />
           </View>
           <IconButton
@@ -88,4 +90,4 @@ export function RoutesScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ days: { alignItems: "flex-end" }, date: { flexGrow: 1, flexBasis: 160 } });
+const styles = StyleSheet.create({ days: { alignItems: "flex-end" }, date: { flexGrow: 1, flexShrink: 1 } });
