@@ -7,7 +7,7 @@ import { useTranslation } from "react-i18next";
 import { Linking, StyleSheet } from "react-native";
 import { Button, Card, Hero, Notice, Row, Stack, Text, toastError } from "@/components/ui";
 import { useIsOnline } from "@/hooks/sync";
-import { formatDay } from "@/i18n";
+import { formatPeriod } from "@/i18n";
 import { typeScale } from "@/theme";
 
 /** The system's browser opens it, so none of the app's headers go with it. */
@@ -38,11 +38,7 @@ export function TitlePage({ promotion, copy }: TitlePageProps): ReactNode {
   const { title, description, products, materialUrl, startDate, endDate } = promotion;
   return (
     <Stack gap="lg" style={styles.page}>
-      <Hero
-        overline={t("promotions.overline")}
-        title={title}
-        subtitle={t("promotions.period", { start: formatDay(startDate), end: formatDay(endDate) })}
-      >
+      <Hero overline={t("promotions.overline")} title={title} subtitle={formatPeriod(startDate, endDate)}>
         {!!description.trim() && <Text style={styles.description}>{description}</Text>}
         {products.length > 0 && (
           <Card divided>

@@ -2,7 +2,6 @@ export const promotions = {
   none: "No promotion is running",
   noneHint: "New ones arrive with each sync.",
   gone: "This promotion has been withdrawn",
-  period: "{{start}} to {{end}}",
   overline: "Promotion",
   material: {
     ready: "Ready offline",

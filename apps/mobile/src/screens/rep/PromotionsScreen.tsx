@@ -6,18 +6,13 @@ import { PromotionRow } from "@/components/promotions/PromotionRow";
 import { EmptyState, List, QueryView, Screen } from "@/components/ui";
 import { useDeviceQuery } from "@/hooks/device";
 import { useToday } from "@/hooks/time";
-import { formatDay } from "@/i18n";
+import { formatPeriod } from "@/i18n";
 
 export function PromotionsScreen(): ReactNode {
   const { t } = useTranslation();
   const query = useDeviceQuery(activePromotions, useToday());
   const detailOf = ({ products, startDate, endDate }: PromotionWithProducts): string =>
-    [
-      products.map((product) => product.name).join(", "),
-      t("promotions.period", { start: formatDay(startDate, "short"), end: formatDay(endDate) }),
-    ]
-      .filter(Boolean)
-      .join("\n");
+    [products.map((product) => product.name).join(", "), formatPeriod(startDate, endDate)].filter(Boolean).join("\n");
   return (
     <Screen title={t("sections.Promotions")} scroll={false}>
       <QueryView
