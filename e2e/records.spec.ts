@@ -11,7 +11,7 @@ const TWO_PAGES = `%PDF-1.4
 ${[3, 4].map((n) => `${n} 0 obj<</Type/Page/Parent 2 0 R/MediaBox[0 0 200 280]>>endobj`).join("\n")}
 trailer<</Root 1 0 R>>`;
 
-test("material is shown page by page after a restart offline", async ({ page, company }) => {
+test("material is shown page by page after a restart offline, and erased at sign-out", async ({ page, company }) => {
   const { materialUrl } = await company.admin.call("/materials", new TextEncoder().encode(TWO_PAGES));
   const period = { startDate: today(), endDate: today(1) };
   await company.admin.save("promotion", { title: "Leaflet", productIds: [], description: "", ...period, materialUrl });
@@ -37,6 +37,13 @@ test("material is shown page by page after a restart offline", async ({ page, co
   await expectToHold(page);
   await button(page, "About this promotion").click();
   await expectToHold(page);
+
+  const storedMaterial = () => page.evaluate(async () => (await caches.keys()).filter((key) => /^materials/.test(key)));
+  expect(await storedMaterial()).toHaveLength(1);
+  await page.goto(`${company.url}/app/more/settings`);
+  await button(page, "Sign out").click();
+  await expect(button(page, "Sign in")).toBeVisible();
+  expect(await storedMaterial()).toEqual([]);
 });
 
 test("a quantity is corrected offline, with a reason, and the original stays", async ({ page, company }) => {
