@@ -54,6 +54,6 @@ export async function loadByExternalId<Row extends Coded>(
 
 export function assertExternalIdUnique<Row extends Coded>(rows: WorkingSet<Row>, externalId?: string | null): void {
   if (externalId && rows.group(externalId).length > 1) {
-    throw new Refusal("external_id_taken", `Another record already has the external id ${externalId}`);
+    throw new Refusal("external_id_taken", `Another record already has the ERP code ${externalId}`);
   }
 }

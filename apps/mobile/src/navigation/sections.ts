@@ -1,4 +1,4 @@
-import { pendingPhysicianCount, type Query, unreadCount } from "@fieldvisit/device";
+import { failedCount, pendingPhysicianCount, type Query, unreadCount } from "@fieldvisit/device";
 import type { Role } from "@fieldvisit/shared";
 import type { LucideIcon } from "lucide-react-native";
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
@@ -75,7 +75,7 @@ export const SECTIONS: Record<SectionName, Section> = {
   Integration: { icon: ArrowLeftRight, screen: () => IntegrationScreen },
 
   // Everyone
-  Settings: { icon: Settings, screen: () => SettingsScreen },
+  Settings: { icon: Settings, screen: () => SettingsScreen, count: failedCount },
 };
 
 const TEAM: SectionName[] = ["Approvals", "Visits", "TeamLog"];

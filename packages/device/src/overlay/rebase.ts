@@ -18,6 +18,8 @@ export async function rebase(db: Writer, change: () => Promise<void>): Promise<v
   await new Overlay(db).lift();
   await change();
   for (const op of await selectOps(db, "state IN ('waiting', 'acked') AND entity <> 'ping'")) {
+    // Nothing changed hands, as it did in a refused visit, so it must not count toward anyone's stock.
+    if (op.entity === "stockMovement" && op.error !== null) continue;
     await layOn(db, op).catch((error: unknown) => {
       // The op no longer fits the rows. It stays queued, since the server is the judge.
       if (!(error instanceof Refusal)) throw error;

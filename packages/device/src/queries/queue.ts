@@ -59,6 +59,8 @@ export async function failedOps(db: Reader): Promise<FailedOp[]> {
   return failed;
 }
 
+export const failedCount = async (db: Reader): Promise<number> => (await failedOps(db)).length;
+
 const IS_REFUSED = "state = 'waiting' AND op = 'upsert' AND error IS NOT NULL";
 
 export const refusedChange = async (db: Reader, opId: string): Promise<PendingOp | undefined> =>
@@ -67,3 +69,8 @@ export const refusedChange = async (db: Reader, opId: string): Promise<PendingOp
 /** The earliest, since those after it may have been refused only because it was. */
 export const firstRefusedChangeOf = async (db: Reader, recordId: string): Promise<PendingOp | undefined> =>
   (await selectOps(db, `${IS_REFUSED} AND record_id = ?`, recordId))[0];
+
+export async function firstRefusedMovement(db: Reader): Promise<(PendingOp & Pick<FailedOp, "subject">) | undefined> {
+  const [op] = await selectOps(db, `${IS_REFUSED} AND entity = 'stockMovement'`);
+  return op && { ...op, subject: await subjectOf(db, op) };
+}

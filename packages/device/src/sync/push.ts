@@ -1,5 +1,6 @@
 import { MAX_OPS_PER_BATCH, type OpResult } from "@fieldvisit/shared";
 import { RequestError } from "../api/RequestError";
+import { rebase } from "../overlay/rebase";
 import { IS_RECORD, MAX_ATTEMPTS } from "../queue/ops";
 import { IN_LIST, type Reader } from "../store/Reader";
 import type { Store } from "../store/Store";
@@ -84,7 +85,11 @@ async function deliver(store: Store, transport: Transport, batch: Outgoing[]): P
     const message = error.isOffline ? `The server answered with error ${error.status}` : error.message;
     results = batch.map(({ id }) => ({ id, ok: false, error: { code: error.code, message } }));
   }
-  await store.write((db) => recordResults(db, results), { flush: false });
+  const refusedIds = new Set(results.filter((result) => !result.ok).map((result) => result.id));
+  const undoesStock = batch.some((op) => op.entity === "stockMovement" && refusedIds.has(op.id));
+  await store.write((db) => (undoesStock ? rebase(db, () => recordResults(db, results)) : recordResults(db, results)), {
+    flush: false,
+  });
   return results.filter((result) => result.ok).length === batch.length;
 }
 

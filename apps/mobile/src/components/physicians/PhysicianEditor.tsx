@@ -1,6 +1,7 @@
 import { locationOf, type Physician, REP_EDITABLE_FIELDS } from "@fieldvisit/shared";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { RefusalNotice } from "@/components/sync/RefusalNotice";
 import { Button, Card, confirm, FormText, Notice, Screen, toast, useLeaveGuard } from "@/components/ui";
 import { useCommand } from "@/hooks/command";
 import { useDevice, useMe } from "@/hooks/device";
@@ -76,6 +77,7 @@ export function PhysicianEditor({ stored }: { stored?: Physician }): ReactNode {
         </>
       }
     >
+      <RefusalNotice recordId={physicianId} />
       {contactOnly ? (
         <Notice message={t("physicians.form.fixedFields")} />
       ) : (

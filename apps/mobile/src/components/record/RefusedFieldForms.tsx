@@ -1,8 +1,9 @@
-import { messagePayload, payloadSchemas } from "@fieldvisit/shared";
+import { adjustmentPayload, allocationPayload, messagePayload } from "@fieldvisit/shared";
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { AllocationFields } from "@/components/admin/AllocationFields";
 import { Card, FormNumber, FormText } from "@/components/ui";
 import { useDevice } from "@/hooks/device";
 import { RefusedFrame, type RefusedOp } from "./RefusedFrame";
@@ -29,25 +30,47 @@ export function RefusedMessageForm({ op }: { op: RefusedOp<"message"> }): ReactN
   );
 }
 
-export function RefusedMovementForm({ op }: { op: RefusedOp<"stockMovement"> }): ReactNode {
+type Movement = RefusedOp<"stockMovement">;
+type MovementFormProps<Type> = { op: Movement; payload: Extract<Movement["payload"], { type: Type }> };
+
+function RefusedAllocationForm({ op, payload }: MovementFormProps<"allocation">): ReactNode {
+  const { queue } = useDevice();
+  const form = useForm({ resolver: zodResolver(allocationPayload), defaultValues: payload });
+  const save = (done: () => void): Promise<void> =>
+    form.handleSubmit((allocation) => queue.amend(op.id, op.entity, allocation).then(done))();
+  return (
+    <RefusedFrame op={op} dirty={form.formState.isDirty} onSave={save}>
+      <AllocationFields control={form.control} />
+    </RefusedFrame>
+  );
+}
+
+function RefusedAdjustmentForm({ op, payload }: MovementFormProps<"adjustment">): ReactNode {
   const { t } = useTranslation();
   const { queue } = useDevice();
-  const resolver = zodResolver(payloadSchemas.stockMovement);
-  const { control, handleSubmit, formState } = useForm({ resolver, defaultValues: op.payload });
+  const form = useForm({ resolver: zodResolver(adjustmentPayload), defaultValues: payload });
+  const save = (done: () => void): Promise<void> =>
+    form.handleSubmit((adjustment) => queue.amend(op.id, op.entity, adjustment).then(done))();
   return (
-    <RefusedFrame
-      op={op}
-      dirty={formState.isDirty}
-      onSave={(done) => handleSubmit((payload) => queue.amend(op.id, op.entity, payload).then(done))()}
-    >
+    <RefusedFrame op={op} dirty={form.formState.isDirty} onSave={save}>
       <Card>
         <FormNumber
-          control={control}
+          control={form.control}
           name="qty"
-          label={t("correction.refused.quantity")}
-          signed={op.payload.type === "adjustment"}
+          label={t("admin.stock.change")}
+          hint={t("admin.stock.changeHint")}
+          signed
         />
       </Card>
     </RefusedFrame>
+  );
+}
+
+export function RefusedMovementForm({ op }: { op: Movement }): ReactNode {
+  const { payload } = op;
+  return payload.type === "allocation" ? (
+    <RefusedAllocationForm op={op} payload={payload} />
+  ) : (
+    <RefusedAdjustmentForm op={op} payload={payload} />
   );
 }

@@ -30,6 +30,5 @@ export const correction = {
     physician: "Physician",
     voidsSignature: "The signature was for other samples or another physician, so saving removes it.",
     addedSamples: "Samples that this correction adds",
-    quantity: "Quantity",
   },
 } as const;

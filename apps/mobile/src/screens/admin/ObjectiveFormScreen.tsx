@@ -27,6 +27,7 @@ function ObjectiveForm({ objective }: { objective?: Objective }): ReactNode {
     <FormScreen
       title={t(objective ? "admin.objectives.edit" : "admin.objectives.add")}
       form={form}
+      recordId={id}
       onSave={(values) => queue.save("objective", id, values)}
       deletion={
         objective && { question: t("admin.objectives.deleteQuestion"), run: () => queue.remove("objective", id) }

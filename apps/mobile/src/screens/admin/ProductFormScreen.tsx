@@ -22,6 +22,7 @@ function ProductForm({ product }: { product?: Product }): ReactNode {
     <FormScreen
       title={t(product ? "admin.products.edit" : "admin.products.add")}
       form={form}
+      recordId={id}
       onSave={(values) => queue.save("product", id, values)}
     >
       <Card>

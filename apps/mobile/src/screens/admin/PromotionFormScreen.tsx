@@ -32,6 +32,7 @@ function PromotionForm({ promotion }: { promotion?: Promotion }): ReactNode {
     <FormScreen
       title={t(promotion ? "admin.promotions.edit" : "admin.promotions.add")}
       form={form}
+      recordId={id}
       onSave={async (values) => {
         if (uploading) throw new Error(t("admin.material.stillUploading"));
         await queue.save("promotion", id, values);

@@ -1,6 +1,7 @@
 import PackagePlus from "lucide-react-native/icons/package-plus";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { RefusedMovement } from "@/components/admin/RefusedMovement";
 import { ServerStockHistory } from "@/components/admin/ServerStockHistory";
 import { StockList } from "@/components/stock/StockList";
 import { ConnectionBadge } from "@/components/sync/ConnectionBadge";
@@ -18,7 +19,7 @@ export function RepStockScreen({ route, navigation }: ScreenProps<"RepStock">): 
   return (
     <Screen
       title={useUsers().get(repId)?.name ?? t("sections.Stock")}
-      subtitle={t("admin.stock.pickLot")}
+      subtitle={tab === "stock" ? t("admin.stock.pickLot") : undefined}
       actions={<ConnectionBadge />}
       scroll={false}
       toolbar={<Segmented label={t("sections.Stock")} options={options} value={tab} onChange={setTab} />}
@@ -31,6 +32,7 @@ export function RepStockScreen({ route, navigation }: ScreenProps<"RepStock">): 
         />
       }
     >
+      <RefusedMovement />
       {tab === "stock" ? (
         <StockList repId={repId} onPickLot={({ id }) => navigation.navigate("Adjustment", { lotId: id })} />
       ) : (

@@ -28,6 +28,7 @@ function LogForm({ entry }: { entry?: LogEntry }): ReactNode {
     <FormScreen
       title={t(entry ? "log.editEntry" : "log.newEntry")}
       form={form}
+      recordId={id}
       onSave={(values) => queue.save("logEntry", id, { ...values, updatedAt: updatedAt() })}
       deletion={
         entry && {

@@ -34,6 +34,7 @@ function RouteForm({ repId, day, saved }: { repId: string; day: string; saved: R
       title={useUsers().get(repId)?.name ?? t("sections.Routes")}
       subtitle={formatDay(day, "long")}
       form={form}
+      recordId={id}
       onSave={(values) => queue.save("route", id, values)}
       deletion={isDeletable && { question: t("planning.deleteQuestion"), run: () => queue.remove("route", id) }}
     >
