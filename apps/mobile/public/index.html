@@ -48,6 +48,13 @@
       [data-testid="sheet-frame"] > div {
         overflow: clip !important;
       }
+      /* A covered screen keeps its layout, so going back to it costs only a paint. It stays unseen and out of reach. */
+      @supports (content-visibility: hidden) {
+        [aria-hidden="true"][style*="display: none"] {
+          display: flex !important;
+          content-visibility: hidden;
+        }
+      }
       @media (prefers-reduced-motion: no-preference) {
         [role][tabindex="0"] {
           transition: transform 120ms ease-out;

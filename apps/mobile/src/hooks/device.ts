@@ -37,11 +37,16 @@ function deviceQuery<Args extends unknown[], Result>(
   return {
     queryKey,
     staleTime: Infinity,
-    queryFn: () =>
-      device.read(async (db) => {
-        topicsByQuery.set(hashKey(queryKey), db.topicsRead);
-        return (await query(db, ...args)) ?? null;
-      }),
+    queryFn: ({ client, signal }) =>
+      device.store.read(
+        async (db) => {
+          // While it waited for its turn, its screen closed or a newer read took its place.
+          if (signal.aborted) return null;
+          topicsByQuery.set(hashKey(queryKey), db.topicsRead);
+          return (await query(db, ...args)) ?? null;
+        },
+        { refresh: client.getQueryData(queryKey) !== undefined },
+      ),
   };
 }
 
@@ -80,8 +85,10 @@ export function followDevice(client: QueryClient, device: Device): () => void {
       if (status.checkpoint.lastSyncAt === before.checkpoint.lastSyncAt) return;
       void client.invalidateQueries({ queryKey: ["server"] }, { cancelRefetch: false });
     }),
-    client.getQueryCache().subscribe((event) => {
-      if (event.type === "removed") topicsByQuery.delete(event.query.queryHash);
+    client.getQueryCache().subscribe(({ type, query }) => {
+      if (type === "removed") topicsByQuery.delete(query.queryHash);
+      const leftStale = type === "observerRemoved" && query.state.isInvalidated && !query.isActive();
+      if (leftStale && topicsByQuery.has(query.queryHash)) client.getQueryCache().remove(query);
     }),
   ];
   return () => {

@@ -1,7 +1,9 @@
 import type { SqlHandle } from "@fieldvisit/device";
 import { deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
+import { handleOf } from "./sqlHandle";
 
 const fileOf = (userId: string): string => `${userId}.db`;
 
-export const openUserDatabase = (userId: string): Promise<SqlHandle> => openDatabaseAsync(fileOf(userId));
+export const openUserDatabase = async (userId: string): Promise<SqlHandle> =>
+  handleOf(await openDatabaseAsync(fileOf(userId)));
 export const eraseUserDatabase = (userId: string): Promise<void> => deleteDatabaseAsync(fileOf(userId));

@@ -11,12 +11,13 @@ import { linking } from "./linking";
 import { menuOf } from "./menu";
 import { PUSHED_SCREENS } from "./pushedScreens";
 import type { RootParams } from "./routes";
+import { frameFirst } from "./screenLayout";
 
 const Stack = createNativeStackNavigator();
 
 const visitBar = <OpenVisitBar />;
 const withVisitBar = ({ children }: { children: ReactNode }): ReactElement => (
-  <ScreenAccessory value={visitBar}>{children}</ScreenAccessory>
+  <ScreenAccessory value={visitBar}>{frameFirst({ children })}</ScreenAccessory>
 );
 
 export function AppNavigator(): ReactNode {
@@ -49,7 +50,7 @@ export function AppNavigator(): ReactNode {
             name={name}
             getComponent={screen as () => ComponentType}
             options={options}
-            layout={noVisitBar ? undefined : withVisitBar}
+            layout={noVisitBar ? frameFirst : withVisitBar}
           />
         ))}
       </Stack.Navigator>

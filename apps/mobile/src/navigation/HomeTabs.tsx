@@ -11,6 +11,7 @@ import { useIsWide } from "@/theme";
 import { menuOf, useWaitingCounts } from "./menu";
 import { MoreScreen } from "./MoreScreen";
 import type { SectionName } from "./routes";
+import { frameFirst } from "./screenLayout";
 
 const Tabs = createBottomTabNavigator<Record<SectionName | "More", undefined>>();
 
@@ -30,6 +31,7 @@ export function HomeTabs(): ReactNode {
   return (
     <Tabs.Navigator
       screenOptions={useTabScreenOptions()}
+      screenLayout={frameFirst}
       tabBar={(props) => <TabBar {...props} accessory={<OpenVisitBar />} />}
     >
       {[...tabs, ...more.filter(({ name }) => wide || name === kept)].map(({ name, icon, screen }) => (

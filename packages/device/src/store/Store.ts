@@ -23,8 +23,9 @@ export class Store {
     private readonly userId: string,
   ) {}
 
-  read<Result>(query: (db: Reader) => Promise<Result>): Promise<Result> {
-    return this.lock.runExclusive(() => query(new Reader(this.sql, this.userId)));
+  /** A `refresh` of what a screen already shows gives way to a read that a screen is waiting for. */
+  read<Result>(query: (db: Reader) => Promise<Result>, { refresh = false } = {}): Promise<Result> {
+    return this.lock.runExclusive(() => query(new Reader(this.sql, this.userId)), refresh ? -1 : 0);
   }
 
   /** Goes ahead of waiting reads, which would otherwise be stale as soon as they were answered. */

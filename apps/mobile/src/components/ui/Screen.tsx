@@ -34,6 +34,9 @@ interface ScreenProps {
 /** What a navigator shows at the foot of a screen, above its main action. It may render nothing. */
 export const ScreenAccessory = createContext<ReactNode>(null);
 
+/** False while a navigator draws a new screen's first frame, which leaves the content out. */
+export const ScreenArrived = createContext(true);
+
 function useStackBack(): (() => void) | undefined {
   const navigation = use(NavigationContext);
   const route = use(NavigationRouteContext);
@@ -64,6 +67,7 @@ export function Screen({
   const aboveTabBar = use(BottomTabBarHeightContext) !== undefined && !wide;
   const bottom = aboveTabBar ? 0 : insets.bottom;
   const back = onBack === undefined ? stackBack : onBack;
+  const content = use(ScreenArrived) && children;
   const column = [styles.column, spacious && styles.spacious];
 
   return (
@@ -100,10 +104,10 @@ export function Screen({
         {!!toolbar && <View style={[column, styles.bar]}>{toolbar}</View>}
         {scroll ? (
           <FormScroll style={styles.fill} contentContainerStyle={[column, styles.content]}>
-            {children}
+            {content}
           </FormScroll>
         ) : (
-          <View style={[column, styles.fill]}>{children}</View>
+          <View style={[column, styles.fill]}>{content}</View>
         )}
         <View style={[column, styles.accessory]}>{use(ScreenAccessory)}</View>
         {!!footer && <View style={[column, styles.bar, styles.footer]}>{footer}</View>}

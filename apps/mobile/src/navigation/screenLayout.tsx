@@ -1,0 +1,9 @@
+import { type ReactElement, type ReactNode, useDeferredValue } from "react";
+import { ScreenArrived } from "@/components/ui";
+
+function Arriving({ children }: { children: ReactNode }): ReactNode {
+  return <ScreenArrived value={useDeferredValue(true, false)}>{children}</ScreenArrived>;
+}
+
+/** A new screen answers the tap with its header and main action. Its content, which costs far more, follows. */
+export const frameFirst = ({ children }: { children: ReactNode }): ReactElement => <Arriving>{children}</Arriving>;
