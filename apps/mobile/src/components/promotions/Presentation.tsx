@@ -2,7 +2,7 @@ import type { PromotionWithProducts } from "@fieldvisit/device";
 import Images from "lucide-react-native/icons/images";
 import Info from "lucide-react-native/icons/info";
 import X from "lucide-react-native/icons/x";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
@@ -25,6 +25,8 @@ export function Presentation({ promotion, onClose }: PresentationProps): ReactNo
   const copy = useMaterialCopy(promotion.materialUrl);
   const pill = useMaterialPill(promotion.materialUrl);
   const [askedForTitle, setAskedForTitle] = useState(false);
+  // The bar answers the tap; the pages, with their gestures, mount after it.
+  const settled = useDeferredValue(true, false);
   const hasPages = !!copy?.files.length;
   const showsPages = hasPages && !askedForTitle;
   return (
@@ -48,10 +50,10 @@ export function Presentation({ promotion, onClose }: PresentationProps): ReactNo
         )}
       </View>
       {showsPages ? (
-        <PageViewer title={promotion.title} copy={copy} />
+        settled && <PageViewer title={promotion.title} copy={copy} />
       ) : (
         <ScrollView tabIndex={0} contentContainerStyle={styles.column}>
-          {copy !== undefined && <TitlePage promotion={promotion} copy={copy} />}
+          {settled && copy !== undefined && <TitlePage promotion={promotion} copy={copy} />}
         </ScrollView>
       )}
     </SafeAreaView>

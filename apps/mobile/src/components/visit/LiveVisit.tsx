@@ -33,7 +33,7 @@ export function LiveVisit(): ReactNode {
   const day = useDraft((draft) => draft.localDate);
   const physicianId = useDraft((draft) => draft.physicianId);
   const brief = useDeviceQuery(visitBrief, physicianId, day).data;
-  const shelfQuery = useDeviceQuery(visitShelf, day);
+  const { data: loadedShelf, error, refetch } = useDeviceQuery(visitShelf, day);
   // What lies below the fold mounts after the first paint.
   const settled = useDeferredValue(true, false);
   const lastMeeting = brief?.lastMeeting;
@@ -41,9 +41,9 @@ export function LiveVisit(): ReactNode {
     <Screen
       title={t("visit.title")}
       actions={<ConnectionBadge />}
-      footer={shelfQuery.data && <EndVisit shelf={shelfQuery.data} />}
+      footer={loadedShelf && <EndVisit shelf={loadedShelf} />}
     >
-      <QueryView query={{ ...shelfQuery, data: brief === undefined ? undefined : shelfQuery.data }}>
+      <QueryView query={{ error, refetch, data: brief === undefined ? undefined : loadedShelf }}>
         {(shelf) => (
           <>
             <VisitHero physician={brief?.physician} plan={lastMeeting?.nextStep} />

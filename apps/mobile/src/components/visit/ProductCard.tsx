@@ -1,6 +1,6 @@
 import { type Suggestion, withProduct } from "@fieldvisit/device";
 import PillIcon from "lucide-react-native/icons/pill";
-import { memo, type ReactNode } from "react";
+import { memo, type ReactNode, useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { Card, Row } from "@/components/ui";
 import { useDevice } from "@/hooks/device";
@@ -22,6 +22,8 @@ export const ProductCard = memo(function ProductCard({
     draft.deliveries.some((line) => product.lots.some((lot) => lot.id === line.stockLotId)),
   );
   const presented = order > 0;
+  // The tick answers the tap, and the lots follow it.
+  const showsSamples = useDeferredValue(presented || hasSamples);
   return (
     <Card style={[styles.card, presented && styles.presented]}>
       <Row
@@ -33,7 +35,7 @@ export const ProductCard = memo(function ProductCard({
         checked={presented}
         onPress={() => visit.edit((draft) => withProduct(draft, product.id, !presented))}
       />
-      {(presented || hasSamples) && <ProductSamples product={product} day={day} />}
+      {showsSamples && <ProductSamples product={product} day={day} />}
     </Card>
   );
 });
