@@ -32,6 +32,16 @@ describe("a folder", () => {
     await close();
   });
 
+  test("gathers statistics for a table that has grown, with no background worker", async () => {
+    vi.useFakeTimers({ toFake: ["setInterval", "clearInterval"] });
+    const { db, close } = await openDatabase({ folder });
+    await db.execute(sql`insert into op_log select gen_random_uuid(), gen_random_uuid() from generate_series(1, 5000)`);
+    vi.runOnlyPendingTimers().useRealTimers();
+    const estimate = sql`select reltuples::int as rows from pg_class where relname = 'op_log'`;
+    await expect.poll(() => queryRows(db, estimate), { timeout: 30_000 }).toEqual([{ rows: 5000 }]);
+    await close();
+  });
+
   test("opens straight after its process is killed, with the last commit", async () => {
     const script = `const { openDatabase, clock } = await import("./src/index.ts");
       const { db } = await openDatabase({ folder: process.argv[1] });

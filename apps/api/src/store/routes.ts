@@ -1,27 +1,26 @@
 import { routes, visits } from "@fieldvisit/db";
 import { type Route, stopStatusOf, type Visit } from "@fieldvisit/shared";
 import { type SQL, sql, type SQLWrapper } from "drizzle-orm";
-import { isAnyOf } from "../lib/sql";
 import { pairKey, type Store } from "./store";
+import type { SyncedTable } from "./tables";
 
 type RepDay = Pick<Route, "repId" | "date">;
 type VisitDay = Pick<Visit, "repId" | "localDate">;
 
-function onDays(repColumn: SQLWrapper, dateColumn: SQLWrapper, days: RepDay[]): SQL {
+function onDays(table: SyncedTable & { repId: SQLWrapper }, dateColumn: SQLWrapper, days: RepDay[]): SQL {
   const distinct = new Map(days.map(({ repId, date }) => [pairKey(repId, date), { repId, date }]));
-  const distinctOf = (key: keyof RepDay): string[] => [...new Set(days.map((day) => day[key]))];
-  // The first two conditions add nothing, except that every plan for them is a look-up in the index.
-  return sql`${isAnyOf(repColumn, distinctOf("repId"))} and ${isAnyOf(dateColumn, distinctOf("date"))}
-    and (${repColumn}, ${dateColumn}) in
-    (select * from json_to_recordset(${JSON.stringify([...distinct.values()])}) as day("repId" uuid, date date))`;
+  // "offset 0" keeps it one look-up for each day. Left to choose, the planner may read everyone's rows of those dates.
+  return sql`${table.id} = any(array(
+    select found.id from json_to_recordset(${JSON.stringify([...distinct.values()])}) as day("repId" uuid, date date),
+      lateral (select id from ${table} where ${table.repId} = day."repId" and ${dateColumn} = day.date offset 0) found))`;
 }
 
 export async function loadRoutesOn(store: Store, days: RepDay[]): Promise<Route[]> {
-  return days.length > 0 ? store.routes.loadWhere(onDays(routes.repId, routes.date, days)) : [];
+  return days.length > 0 ? store.routes.loadWhere(onDays(routes, routes.date, days)) : [];
 }
 
 export async function loadVisitsOn(store: Store, days: RepDay[]): Promise<void> {
-  if (days.length > 0) await store.visits.loadWhere(onDays(visits.repId, visits.localDate, days));
+  if (days.length > 0) await store.visits.loadWhere(onDays(visits, visits.localDate, days));
 }
 
 /** Loads what `refreshStop` needs for these visits. */
