@@ -93,7 +93,7 @@ test.describe("before location is allowed", () => {
 
 test("the operator's tiles show from the cache offline, and the list where none are cached", async ({ page }) => {
   const tileServer = await startTileServer();
-  const server = await startServer({ MAP_TILE_URL: tileServer.template });
+  const server = await startServer({ MAP_TILE_URL: tileServer.template, MAP_TILE_ATTRIBUTION: "© <b>Example</b>" });
   try {
     const company = await Company.at(server.url);
     const { rep } = await routeOf(company, { Abel: north(1), Bruno: north(-1) });
@@ -102,6 +102,7 @@ test("the operator's tiles show from the cache offline, and the list where none 
     await expect(page.getByRole("img", { name: "Your position" })).toBeVisible();
     await expect(tiles(page).first()).toBeVisible();
     await expect(map(page).locator("img:not(.leaflet-tile-loaded)")).toHaveCount(0);
+    await expect(shown(page, "© <b>Example</b>")).toBeVisible();
     expect(tileServer.asked.filter((request) => request.authorization)).toEqual([]);
 
     // A restart empties the page's memory, so what shows after it comes from the cache.

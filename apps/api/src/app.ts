@@ -1,3 +1,4 @@
+import type { MapTiles } from "@fieldvisit/shared";
 import type { OpenAPIHono } from "@hono/zod-openapi";
 import { compress } from "hono/compress";
 import { createRouter } from "./lib/openapi";
@@ -13,14 +14,14 @@ import { systemRoutes } from "./routes/system";
 import { userRoutes } from "./routes/users";
 
 export interface AppOptions {
-  mapTileUrl?: string;
+  mapTiles?: MapTiles;
   /** Told of every failure that is the server's and not the caller's. */
   onError?: (error: unknown) => void;
 }
 
 export function createApp(
   services: Services,
-  { mapTileUrl, onError = console.error }: AppOptions = {},
+  { mapTiles, onError = console.error }: AppOptions = {},
 ): OpenAPIHono<AppEnv> {
   const app = createRouter();
   app.use(compress());
@@ -29,7 +30,7 @@ export function createApp(
     return next();
   });
 
-  app.route("/", systemRoutes(mapTileUrl ?? null));
+  app.route("/", systemRoutes(mapTiles ?? null));
   app.route("/", authRoutes);
   app.route("/", userRoutes);
   app.route("/", syncRoutes);

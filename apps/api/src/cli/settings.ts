@@ -1,4 +1,5 @@
 import { isIP } from "node:net";
+import type { MapTiles } from "@fieldvisit/shared";
 import { InvalidArgumentError, Option } from "commander";
 import * as z from "zod";
 
@@ -13,6 +14,7 @@ export interface ServerSettings {
   port: number;
   host: string;
   mapTileUrl?: string;
+  mapTileAttribution?: string;
   trustedProxies: number;
   logLevel: string;
 }
@@ -59,6 +61,9 @@ export const serverOptions = (logLevel: string): Option[] => [
   new Option("--map-tile-url <template>", "your map tile server")
     .env("MAP_TILE_URL")
     .argParser(checkedBy(tileTemplate, "Give an address such as https://tiles.example.com/{z}/{x}/{y}.png.")),
+  new Option("--map-tile-attribution <text>", "the credit that maps show for those tiles")
+    .env("MAP_TILE_ATTRIBUTION")
+    .argParser(checkedBy(z.string().min(1).max(120), "Give up to 120 characters of plain text.")),
   new Option("--trusted-proxies <count>", "how many reverse proxies stand in front of this server")
     .env("TRUSTED_PROXIES")
     .argParser(wholeNumber(0, 10))
@@ -68,3 +73,10 @@ export const serverOptions = (logLevel: string): Option[] => [
     .choices(["debug", "info", "warn", "error", "silent"])
     .default(logLevel),
 ];
+
+/** Tile licences ask for a credit on the map, so there are no tiles without one. */
+export function mapTilesOf({ mapTileUrl: url, mapTileAttribution: attribution }: ServerSettings): MapTiles | undefined {
+  if (!url) return undefined;
+  if (attribution) return { url, attribution };
+  throw new Error('MAP_TILE_URL needs MAP_TILE_ATTRIBUTION, such as "© OpenStreetMap contributors".');
+}

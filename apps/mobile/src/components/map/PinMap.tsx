@@ -1,9 +1,9 @@
-import { configReply } from "@fieldvisit/shared";
+import { configReply, type MapTiles } from "@fieldvisit/shared";
 import MapPinOff from "lucide-react-native/icons/map-pin-off";
 import { type ReactNode, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Notice } from "@/components/ui";
+import { Notice, Text } from "@/components/ui";
 import { useRemembered } from "@/hooks/remembered";
 import { useServerQuery } from "@/hooks/server";
 import { useIsOnline } from "@/hooks/sync";
@@ -17,8 +17,8 @@ interface PinMapProps extends Omit<CanvasProps, "tileUrl" | "online" | "onBlank"
 }
 
 /** The operator's tile server, as last heard: null if there is none, and undefined while that is being read. */
-function useTileUrl(): string | null | undefined {
-  return useRemembered("mapTileUrl", useServerQuery("/config", configReply).data?.mapTileUrl);
+function useTiles(): MapTiles | null | undefined {
+  return useRemembered("mapTiles", useServerQuery("/config", configReply).data?.mapTiles);
 }
 
 /** A map over its list, or beside it in a wide window. It fills a `<Screen scroll={false} spacious>`. */
@@ -27,7 +27,7 @@ export function PinMap({ children, ...canvas }: PinMapProps): ReactNode {
   const styles = useStyles();
   const wide = useIsWide();
   const online = useIsOnline();
-  const tileUrl = useTileUrl();
+  const tiles = useTiles();
   const [blank, setBlank] = useState(false);
   const onBlank = useCallback(() => setBlank(true), []);
   if (online && blank) setBlank(false);
@@ -40,7 +40,12 @@ export function PinMap({ children, ...canvas }: PinMapProps): ReactNode {
     <View style={[styles.fill, beside && styles.sideBySide]}>
       {drawn && (
         <View testID="map" style={[styles.frame, beside ? styles.frameBeside : styles.frameAbove]}>
-          {tileUrl !== undefined && <MapCanvas {...canvas} {...{ tileUrl, online, onBlank }} />}
+          {tiles !== undefined && <MapCanvas {...canvas} tileUrl={tiles && tiles.url} {...{ online, onBlank }} />}
+          {tiles && (
+            <Text variant="micro" muted style={styles.credit}>
+              {tiles.attribution}
+            </Text>
+          )}
         </View>
       )}
       {hasPins && !!excuse && (
@@ -63,6 +68,17 @@ const useStyles = makeStyles(({ colors }) => ({
     borderWidth: 1,
     borderColor: colors.hairline,
     backgroundColor: colors.well,
+  },
+  credit: {
+    position: "absolute",
+    right: 0,
+    bottom: 0,
+    maxWidth: "70%",
+    paddingVertical: 2,
+    paddingLeft: space.sm,
+    paddingRight: space.lg,
+    borderTopLeftRadius: radius.tile,
+    backgroundColor: colors.card,
   },
   frameAbove: { height: "40%", marginRight: space.lg, marginBottom: space.sm },
   frameBeside: { flex: 3, marginTop: space.xs, marginBottom: space.xxl },
