@@ -60,10 +60,17 @@ test("a shift outlasts a restart, and ends at End day or with the route's last v
   await expect(shift(page)).toContainText("Off duty");
 });
 
-test("a refused permission shows beside Start day", async ({ page, company }) => {
+test("a refused permission shows beside Start day, and is not asked for again", async ({ page, company }) => {
   const { rep } = await company.team();
   await page.context().clearPermissions();
   await page.context().grantPermissions([]);
+  await countSearches(page);
+  await page.clock.install();
   await signIn(page, rep);
   await expect(shift(page)).toContainText("Your position cannot be shared");
+  const asked = await page.evaluate("searches.length");
+  await page.clock.fastForward("06:00");
+  await openSection(page, "Settings");
+  await expect(shift(page)).toContainText("Your position cannot be shared");
+  expect(await page.evaluate("searches.length")).toBe(asked);
 });
