@@ -1,7 +1,8 @@
 import { expectAccessible } from "./support/accessibility";
 import { badge, button, openSection, setAirplaneMode, shown, signIn } from "./support/app";
 import { expect, test } from "./support/fixtures";
-import { input, openPhysician, physicianRow, propose, searchPhysicians, storedPhysician } from "./support/physicians";
+import { input } from "./support/forms";
+import { openPhysician, physicianRow, propose, searchPhysicians, storedPhysician } from "./support/physicians";
 
 test("the list is searched whatever the accents, filtered, and read to its end", async ({ page, emptyCompany }) => {
   const { rep } = await emptyCompany.team();

@@ -1,7 +1,8 @@
 import { expect, type Page } from "@playwright/test";
 import { button } from "./app";
 
-export const input = (page: Page, label: string) => page.getByLabel(label, { exact: true }).filter({ visible: true });
+export const input = (page: Page, label: string) =>
+  page.getByLabel(label, { exact: true }).and(page.locator("input, textarea")).filter({ visible: true });
 
 /** Types into text, number and date fields, by label. */
 export async function fill(page: Page, values: Record<string, string>) {

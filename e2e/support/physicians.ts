@@ -1,8 +1,7 @@
 import { expect, type Page } from "@playwright/test";
 import { button, openSection, shown } from "./app";
 import { CLINIC, type Person } from "./company";
-
-export const input = (page: Page, name: string) => page.getByRole("textbox", { name, exact: true });
+import { fill } from "./forms";
 
 export const searchPhysicians = (page: Page, text: string) =>
   page.getByRole("searchbox", { name: "Search name, specialty or city" }).fill(text);
@@ -19,8 +18,7 @@ export async function openPhysician(page: Page, name: string) {
 export async function addPhysician(page: Page, name: string) {
   await openSection(page, "Physicians");
   await button(page, "Add physician").click();
-  await input(page, "Name").fill(name);
-  await input(page, "Specialty").fill("Cardiology");
+  await fill(page, { Name: name, Specialty: "Cardiology" });
   await expect(shown(page, "4.65330, -74.08360")).toBeVisible();
   await button(page, "Save").click();
   await expect(button(page, "Start visit")).toBeVisible();

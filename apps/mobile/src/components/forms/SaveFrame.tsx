@@ -13,22 +13,34 @@ export interface SaveFrameProps {
   dirty: boolean;
   /** Calls `done` once it has saved. What it throws is shown above the button. */
   onSave: (done: () => void) => Promise<void>;
+  /** Where a save leads, if not back. */
+  onSaved?: () => void;
   /** Adds a delete button, which asks first. */
   deletion?: { question: string; warning?: string; run: () => Promise<unknown> } | false;
   children: ReactNode;
 }
 
 /** A pushed screen that edits something. It goes back once saved, and asks before typed input is lost. */
-export function SaveFrame({ saveLabel, savedMessage, dirty, onSave, deletion, ...screen }: SaveFrameProps): ReactNode {
+export function SaveFrame({
+  saveLabel,
+  savedMessage,
+  dirty,
+  onSave,
+  onSaved,
+  deletion,
+  ...screen
+}: SaveFrameProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const allowLeaving = useLeaveGuard(dirty);
-  const leave = (message: string): void => {
+  const leave = (message: string, next = () => navigation.goBack()): void => {
     toast(message);
     allowLeaving();
-    navigation.goBack();
+    next();
   };
-  const save = useCommand(() => onSave(() => leave(savedMessage ?? t("common.saved"))), { toastErrors: false });
+  const save = useCommand(() => onSave(() => leave(savedMessage ?? t("common.saved"), onSaved)), {
+    toastErrors: false,
+  });
   const remove = useCommand(async () => {
     if (!deletion) return;
     const question = { title: deletion.question, message: deletion.warning };

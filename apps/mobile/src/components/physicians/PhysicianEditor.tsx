@@ -1,9 +1,10 @@
 import { locationOf, type Physician, REP_EDITABLE_FIELDS } from "@fieldvisit/shared";
 import { type ReactNode, useState } from "react";
+import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { SaveFrame } from "@/components/forms/SaveFrame";
 import { RefusalNotice } from "@/components/sync/RefusalNotice";
-import { Button, Card, confirm, FormText, Notice, Screen, toast, useLeaveGuard } from "@/components/ui";
-import { useCommand } from "@/hooks/command";
+import { Card, confirm, FormText, Notice } from "@/components/ui";
 import { useDevice, useMe } from "@/hooks/device";
 import { usePhysicianForm } from "@/hooks/physicianForm";
 import { useAppNavigation } from "@/navigation/routes";
@@ -28,7 +29,7 @@ export function PhysicianEditor({ stored }: { stored?: Physician }): ReactNode {
   const [physicianId] = useState(() => stored?.id ?? device.newId());
   const form = usePhysicianForm(stored);
   const { control } = form;
-  const { isDirty, dirtyFields } = form.formState;
+  const { isDirty, dirtyFields } = useFormState({ control });
   const isRep = role === "rep";
   const contactOnly = isRep && stored !== undefined;
   // A position is taken unasked for a rep's new physician, so it must be in sight.
@@ -36,24 +37,24 @@ export function PhysicianEditor({ stored }: { stored?: Physician }): ReactNode {
   const [locating, setLocating] = useState(locationLeads);
   // A position that arrived by itself is nothing to ask about on leaving.
   const typed = Object.keys(dirtyFields).some((name) => !locationLeads || !["lat", "lng"].includes(name));
-  const allowLeaving = useLeaveGuard(typed);
 
-  const submit = form.handleSubmit(async (payload) => {
-    const agreed =
-      !locating ||
-      (await confirm({
-        title: t("physicians.location.saveWithout"),
-        message: t("physicians.location.saveWithoutHint"),
-        confirmLabel: t("physicians.location.saveAnyway"),
-      }));
-    if (!agreed) return;
-    if (!stored || isDirty) await device.queue.save("physician", physicianId, payload);
-    allowLeaving();
-    toast(t(stored ? "common.saved" : isRep ? "physicians.form.addedPending" : "physicians.form.added"));
-    if (stored) navigation.goBack();
-    else navigation.replace("Physician", { physicianId });
-  });
-  const save = useCommand(() => submit(), { toastErrors: false });
+  const save = (done: () => void): Promise<void> =>
+    form.handleSubmit(async (payload) => {
+      const agreed =
+        !locating ||
+        (await confirm({
+          title: t("physicians.location.saveWithout"),
+          message: t("physicians.location.saveWithoutHint"),
+          confirmLabel: t("physicians.location.saveAnyway"),
+        }));
+      if (!agreed) return;
+      if (!stored || isDirty) await device.queue.save("physician", physicianId, payload);
+      done();
+    })();
+  const onceAdded = {
+    savedMessage: t(isRep ? "physicians.form.addedPending" : "physicians.form.added"),
+    onSaved: () => navigation.replace("Physician", { physicianId }),
+  };
 
   const text = (name: keyof typeof KEYBOARDS): ReactNode => (
     <FormText
@@ -67,15 +68,12 @@ export function PhysicianEditor({ stored }: { stored?: Physician }): ReactNode {
   );
   const contact = <Card>{REP_EDITABLE_FIELDS.map(text)}</Card>;
   return (
-    <Screen
+    <SaveFrame
       title={t(stored ? "physicians.edit" : "physicians.add")}
       subtitle={stored?.name}
-      footer={
-        <>
-          {!!save.error && <Notice tone="danger" message={save.error} />}
-          <Button large label={t("common.save")} busy={save.busy} onPress={save.run} />
-        </>
-      }
+      dirty={typed}
+      onSave={save}
+      {...(!stored && onceAdded)}
     >
       <RefusalNotice recordId={physicianId} />
       {contactOnly ? (
@@ -104,6 +102,6 @@ export function PhysicianEditor({ stored }: { stored?: Physician }): ReactNode {
         onLocating={setLocating}
       />
       {locationLeads && contact}
-    </Screen>
+    </SaveFrame>
   );
 }

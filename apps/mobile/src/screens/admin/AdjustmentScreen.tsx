@@ -3,10 +3,11 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { type ReactNode, useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { AdjustmentFields } from "@/components/admin/AdjustmentFields";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { WithRecord } from "@/components/forms/WithRecord";
 import { LotRow } from "@/components/stock/LotRow";
-import { Card, FormNumber, FormText } from "@/components/ui";
+import { Card } from "@/components/ui";
 import { useDevice } from "@/hooks/device";
 import { useProductOptions } from "@/hooks/options";
 import { useToday } from "@/hooks/time";
@@ -21,7 +22,6 @@ function AdjustmentForm({ lot }: { lot: StockLot }): ReactNode {
     resolver: zodResolver(adjustmentPayload),
     defaultValues: { type: "adjustment" as const, stockLotId: lot.id, reason: "" },
   });
-  const { control } = form;
   return (
     <FormScreen
       title={t("admin.stock.adjust")}
@@ -32,16 +32,7 @@ function AdjustmentForm({ lot }: { lot: StockLot }): ReactNode {
       <Card>
         <LotRow lot={lot} day={useToday()} />
       </Card>
-      <Card>
-        <FormNumber
-          signed
-          control={control}
-          name="qty"
-          label={t("admin.stock.change")}
-          hint={t("admin.stock.changeHint")}
-        />
-        <FormText control={control} name="reason" label={t("admin.stock.reason")} />
-      </Card>
+      <AdjustmentFields control={form.control} />
     </FormScreen>
   );
 }
