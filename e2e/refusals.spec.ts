@@ -1,11 +1,11 @@
 import { randomUUID } from "node:crypto";
 import type { Page } from "@playwright/test";
-import { button, cutApi, openSection, setAirplaneMode, shown, signIn } from "./support/app";
+import { badge, button, cutApi, openSection, setAirplaneMode, shown, signIn } from "./support/app";
 import { type Company, today } from "./support/company";
 import { expect, test } from "./support/fixtures";
 import { choose, fill, saveForm } from "./support/forms";
 import { send } from "./support/live";
-import { storedPhysician } from "./support/physicians";
+import { propose, storedPhysician } from "./support/physicians";
 
 /** Uses up the five tries, from Settings. */
 async function syncUntilListed(page: Page) {
@@ -137,4 +137,20 @@ test("a refused message is reworded and sent again", async ({ page, company }) =
   await button(page, "Send again").click();
   const received = async () => (await supervisor.records()).messages?.filter(({ fromUserId }) => fromUserId === rep.id);
   await expect.poll(received).toMatchObject([{ text: "Second words" }]);
+});
+
+test("an approval that a colleague's rejection overtook says so", async ({ page, company }) => {
+  const { rep, supervisor } = await company.team();
+  const id = await propose(rep, "Dr. Overtaken");
+  await signIn(page, supervisor);
+  await openSection(page, "Approvals");
+  await setAirplaneMode(page, true);
+  await button(page, "Approve Dr. Overtaken").click();
+  await company.admin.save("physicianReview", { decision: "reject", reason: "Retired" }, id);
+  await setAirplaneMode(page, false);
+  await expect(page.getByRole("alert")).toContainText(
+    /Your decision on Dr. Overtaken was refused.*already been reviewed/,
+  );
+  await button(page, "Discard").click();
+  await expect(badge(page)).toHaveText("Online");
 });

@@ -55,3 +55,19 @@ it("an amended visit can be dropped when the server turns out to hold the earlie
   expect([await serverStock(), await device.read(pendingCount)]).toEqual([8, 0]);
   expect(await device.read((db) => db.get("visits", id))).toMatchObject({ deliveries: [line] });
 });
+
+it("a refused merge leaves the physician pending, and a new decision takes its place", async () => {
+  const [id, mergeInto] = [randomUUID(), randomUUID()];
+  const rep = (await syncedPhone()).device;
+  await rep.queue.save("physician", id, { name: "Dr. New", specialty: "Urology", updatedAt: NOW });
+  await rep.sync.now();
+  const { device } = await syncedPhone(company.supervisor);
+  const status = async () => (await device.read((db) => db.get("physicians", id)))?.status;
+  await device.queue.save("physicianReview", id, { decision: "merge", mergeInto });
+  await device.sync.now();
+  expect(await status()).toBe("pending");
+
+  await device.queue.save("physicianReview", id, { decision: "approve" });
+  await device.sync.now();
+  expect([await status(), await device.read(pendingCount)]).toEqual(["approved", 0]);
+});

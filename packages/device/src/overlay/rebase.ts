@@ -13,13 +13,16 @@ export function layOn(db: Writer, op: NewOp): Promise<void> {
   return op.op === "delete" ? deleteEffects[op.entity](overlay, op.recordId) : upsert(overlay, op.entity, op);
 }
 
+/** These only ask the server for something. Unlike a refused visit, nothing has happened, so no row may show it. */
+export const isVoidOnceRefused = (entity: string): boolean =>
+  entity === "stockMovement" || entity === "physicianReview";
+
 /** Makes a change beneath the device's own ops, then lays those that are not settled on top again. */
 export async function rebase(db: Writer, change: () => Promise<void>): Promise<void> {
   await new Overlay(db).lift();
   await change();
   for (const op of await selectOps(db, "state IN ('waiting', 'acked') AND entity <> 'ping'")) {
-    // Nothing changed hands, as it did in a refused visit, so it must not count toward anyone's stock.
-    if (op.entity === "stockMovement" && op.error !== null) continue;
+    if (op.error !== null && isVoidOnceRefused(op.entity)) continue;
     await layOn(db, op).catch((error: unknown) => {
       // The op no longer fits the rows. It stays queued, since the server is the judge.
       if (!(error instanceof Refusal)) throw error;

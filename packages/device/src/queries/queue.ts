@@ -1,3 +1,4 @@
+import type { Entity } from "@fieldvisit/shared";
 import { isDiscardable } from "../queue/discardable";
 import { IS_RECORD, MAX_ATTEMPTS, type PendingOp, selectOps } from "../queue/ops";
 import type { Reader } from "../store/Reader";
@@ -70,7 +71,10 @@ export const refusedChange = async (db: Reader, opId: string): Promise<PendingOp
 export const firstRefusedChangeOf = async (db: Reader, recordId: string): Promise<PendingOp | undefined> =>
   (await selectOps(db, `${IS_REFUSED} AND record_id = ?`, recordId))[0];
 
-export async function firstRefusedMovement(db: Reader): Promise<(PendingOp & Pick<FailedOp, "subject">) | undefined> {
-  const [op] = await selectOps(db, `${IS_REFUSED} AND entity = 'stockMovement'`);
+export async function firstRefused(
+  db: Reader,
+  entity: Entity,
+): Promise<(PendingOp & Pick<FailedOp, "subject">) | undefined> {
+  const [op] = await selectOps(db, `${IS_REFUSED} AND entity = ?`, entity);
   return op && { ...op, subject: await subjectOf(db, op) };
 }

@@ -112,8 +112,8 @@ export class Queue {
   /** Only while it is still refused and still the record's latest, since a later op would undo the correction. */
   private async opCorrectedBy(db: Writer, entity: Entity, recordId: string): Promise<PendingOp | undefined> {
     const op = this.beingCorrected;
-    // A physician's later op never supersedes a refused one, so any edit corrects it.
-    const always = entity === "physician";
+    // A later op never supersedes a refused one of these, so any edit or new decision corrects it.
+    const always = entity === "physician" || entity === "physicianReview";
     if (!always && (op?.recordId !== recordId || op.entity !== entity)) return undefined;
     const latest = (await selectOps(db, "state = 'waiting' AND record_id = ? AND entity = ?", recordId, entity)).at(-1);
     return latest && latest.error !== null && (always || latest.id === op?.id) ? latest : undefined;

@@ -1,6 +1,6 @@
 import { MAX_OPS_PER_BATCH, type OpResult } from "@fieldvisit/shared";
 import { RequestError } from "../api/RequestError";
-import { rebase } from "../overlay/rebase";
+import { isVoidOnceRefused, rebase } from "../overlay/rebase";
 import { IS_RECORD, MAX_ATTEMPTS } from "../queue/ops";
 import { IN_LIST, type Reader } from "../store/Reader";
 import type { Store } from "../store/Store";
@@ -86,8 +86,8 @@ async function deliver(store: Store, transport: Transport, batch: Outgoing[]): P
     results = batch.map(({ id }) => ({ id, ok: false, error: { code: error.code, message } }));
   }
   const refusedIds = new Set(results.filter((result) => !result.ok).map((result) => result.id));
-  const undoesStock = batch.some((op) => op.entity === "stockMovement" && refusedIds.has(op.id));
-  await store.write((db) => (undoesStock ? rebase(db, () => recordResults(db, results)) : recordResults(db, results)), {
+  const undoes = batch.some((op) => isVoidOnceRefused(op.entity) && refusedIds.has(op.id));
+  await store.write((db) => (undoes ? rebase(db, () => recordResults(db, results)) : recordResults(db, results)), {
     flush: false,
   });
   return results.filter((result) => result.ok).length === batch.length;

@@ -14,6 +14,10 @@ export const sync = {
   received: "{{records}} records received",
   willResume: "It carries on from here as soon as it can.",
   failedTitle: "Refused by the server",
+  undone: {
+    stockMovement: "A change to lot {{subject}} was refused, and is not counted",
+    physicianReview: "Your decision on {{subject}} was refused",
+  },
   deletion: "{{kind}} (deletion)",
   retry: "Retry",
   discard: "Discard",

@@ -1,7 +1,7 @@
 import PackagePlus from "lucide-react-native/icons/package-plus";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { RefusedMovement } from "@/components/admin/RefusedMovement";
+import { RefusedBanner } from "@/components/sync/RefusedBanner";
 import { ServerStockHistory } from "@/components/admin/ServerStockHistory";
 import { StockList } from "@/components/stock/StockList";
 import { ConnectionBadge } from "@/components/sync/ConnectionBadge";
@@ -32,7 +32,7 @@ export function RepStockScreen({ route, navigation }: ScreenProps<"RepStock">): 
         />
       }
     >
-      <RefusedMovement />
+      <RefusedBanner entity="stockMovement" />
       {tab === "stock" ? (
         <StockList repId={repId} onPickLot={({ id }) => navigation.navigate("Adjustment", { lotId: id })} />
       ) : (

@@ -3,7 +3,7 @@ import PackagePlus from "lucide-react-native/icons/package-plus";
 import Users from "lucide-react-native/icons/users";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { RefusedMovement } from "@/components/admin/RefusedMovement";
+import { RefusedBanner } from "@/components/sync/RefusedBanner";
 import { ConnectionBadge } from "@/components/sync/ConnectionBadge";
 import { Button, EmptyState, List, QueryView, Row, Screen } from "@/components/ui";
 import { useDeviceQuery } from "@/hooks/device";
@@ -29,7 +29,7 @@ export function StockScreen(): ReactNode {
         />
       }
     >
-      <RefusedMovement />
+      <RefusedBanner entity="stockMovement" />
       <QueryView inset query={useDeviceQuery(knownUsers)}>
         {(users) => (
           <List

@@ -6,6 +6,7 @@ import { ApprovalCard } from "@/components/approvals/ApprovalCard";
 import { MergeSheet } from "@/components/approvals/MergeSheet";
 import { RejectSheet } from "@/components/approvals/RejectSheet";
 import { ConnectionBadge } from "@/components/sync/ConnectionBadge";
+import { RefusedBanner } from "@/components/sync/RefusedBanner";
 import { EmptyState, List, QueryView, Screen } from "@/components/ui";
 import { useCommand } from "@/hooks/command";
 import { usePhysicianPages, useReview } from "@/hooks/physicians";
@@ -27,6 +28,7 @@ export function ApprovalsScreen(): ReactNode {
   const close = (): void => setDeciding({});
   return (
     <Screen scroll={false} title={t("sections.Approvals")} actions={<ConnectionBadge />}>
+      <RefusedBanner entity="physicianReview" />
       <QueryView
         inset
         query={query}
