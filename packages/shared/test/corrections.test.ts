@@ -15,7 +15,7 @@ const closed = visitOf({ note: "First", deliveries: [line("a", 3)], receipt });
 
 describe("correcting a visit", () => {
   it("keeps what the note said before, and raises no flag for it", () => {
-    const { visit, movements } = correct(closed, "c", { note: "Second", outcome: "interested" });
+    const { visit, movements } = correct(closed, "c", { note: "Second" });
     expect(visit).toMatchObject({ note: "Second", flags: [] });
     expect(visit.corrections[0]?.changes).toEqual([{ field: "note", from: "First", to: "Second" }]);
     expect(movements).toEqual([]);
@@ -37,6 +37,11 @@ describe("correcting a visit", () => {
       note: "Newer",
       nextStep: "Call",
     });
+  });
+
+  it("lets a later correction win even if it repeated what the field said", () => {
+    const newer = correct(closed, "new", { note: "First", updatedAt: afterStart(900_000) }).visit;
+    expect(correct(newer, "old", { note: "Older" }).visit).toMatchObject({ note: "First", flags: [] });
   });
 
   it("follows the signature rule as lines come and go", () => {

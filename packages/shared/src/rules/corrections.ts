@@ -25,6 +25,7 @@ export function deliveriesAtClose(visit: Visit): Delivery[] {
   return everDelivered(visit).filter((line) => !added.has(line.id));
 }
 
+/** One that repeats a field's value is kept too, since its time is what an older correction loses to. */
 function winningChanges(visit: Visit, payload: VisitCorrectionPayload): Correction["changes"] {
   return CORRECTABLE.flatMap((field) => {
     const to = payload[field];
@@ -32,7 +33,7 @@ function winningChanges(visit: Visit, payload: VisitCorrectionPayload): Correcti
     const lost = visit.corrections.some(
       (other) => other.at > payload.updatedAt && other.changes.some((change) => change.field === field),
     );
-    return to === undefined || to === from || lost ? [] : [{ field, from, to }];
+    return to === undefined || lost ? [] : [{ field, from, to }];
   });
 }
 

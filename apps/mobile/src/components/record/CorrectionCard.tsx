@@ -17,9 +17,11 @@ function Change({ change }: { change: Correction["changes"][number] }): ReactNod
   return (
     <Stack gap="xs">
       <Text variant="label">{t(`fields.${change.field}`)}</Text>
-      <Text muted selectable>
-        {t("was")}: {inWords(change.from)}
-      </Text>
+      {change.from !== change.to && (
+        <Text muted selectable>
+          {t("was")}: {inWords(change.from)}
+        </Text>
+      )}
       <Text selectable>
         {t("now")}: {inWords(change.to)}
       </Text>
