@@ -91,7 +91,7 @@ describe("physicians", () => {
       [2, other, "planned"],
     ]);
 
-    await c.supervisor.apply(plan([other, duplicate]));
+    await c.supervisor.apply(plan([other, duplicate], route.recordId));
     await c.rep.apply(
       upsertOp("visit", c.completed({ physicianId: duplicate })),
       edit({ phone: "5" }, NOW, duplicate),
@@ -106,17 +106,30 @@ describe("routes", () => {
   test("there is one a day, and a visited stop stays on it", async () => {
     const other = await c.addPhysician(c.admin);
     await c.rep.put("visit", c.completed());
-    const first = plan([c.physicianId]);
-    expect(await outcomes(c.supervisor, first, plan([other]), deleteOp("route", first.recordId))).toEqual([
+    const second = plan([other]);
+    expect(await outcomes(c.supervisor, plan([c.physicianId]), second, deleteOp("route", second.recordId))).toEqual([
       "ok",
       "ok",
       "route_has_visits",
     ]);
-    expect((await c.rep.pullAll()).routes).toMatchObject([{ id: first.recordId }]);
+    expect((await c.rep.pullAll()).routes).toMatchObject([{ id: second.recordId }]);
     expect(await stops()).toEqual([
       [1, other, "planned"],
       [2, c.physicianId, "completed"],
     ]);
+  });
+
+  test("one that replaces a day's route under a new id is ordered and deleted by that id", async () => {
+    const other = await c.addPhysician(c.admin);
+    const [first, second] = [plan([other]), plan([other, c.physicianId])];
+    await c.supervisor.apply(first);
+    const { cursor } = await c.rep.pull();
+    await c.supervisor.apply(second);
+    expect((await c.rep.pull(cursor)).removed).toEqual({ routes: [first.recordId] });
+    await c.rep.put("routeOrder", { physicianIds: [c.physicianId] }, second.recordId);
+    expect((await stops()).map(([, physicianId]) => physicianId)).toEqual([c.physicianId, other]);
+    await c.supervisor.apply(deleteOp("route", second.recordId));
+    expect((await c.rep.pullAll()).routes).toEqual([]);
   });
 
   test("a new stop must be visitable, but one that it had may stay", async () => {

@@ -46,7 +46,9 @@ export const route: Handler<"route"> = {
         );
       }
     }
-    putRoute(store, { id: current?.id ?? recordId, repId, date, stops: replacedStops(stops, wanted) });
+    // The day's route goes by the id that its latest sender knows.
+    if (current && current !== named) store.remove("routes", current.id, repId);
+    putRoute(store, { id: recordId, repId, date, stops: replacedStops(stops, wanted) });
   },
 
   delete(batch, { recordId }) {

@@ -34,7 +34,8 @@ export const upsertEffects: { [E in Entity]: Effect<E> } = {
   async route(overlay, { recordId, payload: { repId, date, physicianIds } }) {
     const [stored] = await overlay.db.list("routes", "WHERE day = ? AND rep_id = ?", date, repId);
     const stops = replacedStops(stored?.stops ?? [], physicianIds);
-    await overlay.put("routes", { id: stored?.id ?? recordId, repId, date, stops });
+    if (stored && stored.id !== recordId) await overlay.delete("routes", stored.id);
+    await overlay.put("routes", { id: recordId, repId, date, stops });
   },
 
   async routeOrder(overlay, { recordId, payload }) {
