@@ -28,7 +28,7 @@ test("an administrator imports an ERP's own file, and exports the stock", async 
     "Total;;;;;1.204",
   ];
   await chooseFile(page, "muestras.csv", file.join("\r\n"));
-  await expect(shown(page, 'no column headed "externalId"')).toBeVisible();
+  await expect(shown(page, 'no column headed "ERP code"')).toBeVisible();
   await pick(page, "ERP code", "Línea");
   await expect(shown(page, "Row 3 · Expiry")).toBeVisible();
   await pick(page, "03/04/2027 means", "3 April 2027");

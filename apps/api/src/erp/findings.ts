@@ -17,13 +17,16 @@ export class UnreadableFile extends Error {
   }
 }
 
+export type Values = Record<string, string | number | boolean>;
+
 type Summary = Pick<ImportReply, "errors" | "errorCount" | "invalidRows" | "ignoredRows" | "unsettled">;
 
 /** What is wrong with a file. It counts every error, and keeps only those of the first rows. */
 export class Findings {
   private errors: ImportError[] = [];
   private errorCount = 0;
-  private readonly invalidRows = new Set<number>();
+  /** Each with the values of those of its cells that could be read. */
+  readonly invalidRows = new Map<number, Values>();
   private readonly ignoredRows: number[] = [];
   private readonly unsettled = new Set<ImportQuestion>();
 
@@ -33,9 +36,13 @@ export class Findings {
 
   add(row: number, column: string, message: string, question?: ImportQuestion): void {
     this.errorCount += 1;
-    this.invalidRows.add(row);
+    if (!this.isInvalid(row)) this.leaveOut(row);
     if (question) this.unsettled.add(question);
     if (this.errors.push({ row, column, message }) >= 2 * MAX_LISTED) this.errors = this.firstErrors();
+  }
+
+  leaveOut(row: number, legible: Values = {}): void {
+    this.invalidRows.set(row, legible);
   }
 
   isInvalid(row: number): boolean {

@@ -46,6 +46,7 @@ describe("a CSV file", () => {
         'externalId, name, city, lat, lng\n007, "Peña, José", Bogotá, 4.653, -74.08\n008, Zoë O’Neil €, "", ,',
       "with a separator closing each row": CLEAN.replaceAll("\n", ",\n"),
       "with headers spelled otherwise": CLEAN.replace(/.*/, "EXTERNAL_ID , Náme*,City:,Latitude,Longitude"),
+      "with the headers that the app shows": CLEAN.replace(/.*/, "ERP code,Name,City,Latitude,Longitude"),
       "with empty rows, a repeated header, a total and a footer": `${CLEAN},,,,\n \nexternalId,name,city,lat,lng\n-----\nTotal,,,4.653,-74.08\nGenerated on 6 January`,
     }),
   )("reads the same %s", async (_, file) => {
@@ -74,6 +75,7 @@ describe("a CSV file", () => {
       [2, "externalId"],
       [2, "name"],
     ]);
+    expect(unmatched.errors[0]?.message).toContain('"ERP code"');
 
     const matched = await read(file, { columns: JSON.stringify({ externalId: "codigo", name: "Nombre", city: "" }) });
     expect(matched.values).toEqual([{ externalId: "1", name: "Ana Ruiz" }]);
@@ -105,6 +107,28 @@ describe("a workbook", () => {
   it("gives dates, numeric codes and formulas' values from the sheet that has the table", async () => {
     const file = workbook({ Notes: [["Read me"]], Empty: [], Lines: [[], ["January"], header, [], line] });
     expect(await read(file, { kind: "allocations" })).toMatchObject({ sheet: "Lines", rows: [5], values: [values] });
+  });
+
+  it.each(["#N/A", "#REF!", "#SPILL!"])(
+    "names the cell that shows %s, in a column that may be blank",
+    async (value) => {
+      const failed = { formula: "VLOOKUP(A2,X:Y,2)", value };
+      const file = workbook({
+        A: [
+          ["externalId", "name", "city", "Unused"],
+          [1, "Ana Ruiz", failed],
+          [2, "Bo Li", "Cali", failed],
+        ],
+      });
+      const errors = [{ row: 2, column: "city", message: expect.stringContaining(value) }];
+      expect(await read(file)).toMatchObject({ rows: [3], errors });
+    },
+  );
+
+  it("keeps the leading zeros that a cell's format shows", async () => {
+    const padded = [{ padded: 7 }, "ana@example.com", 55, { padded: 123 }, "2027-03-04", { padded: 12 }];
+    const reply = await read(workbook({ Lines: [header, padded] }), { kind: "allocations" });
+    expect(reply.values).toEqual([{ ...values, externalId: "00007", lot: "00123" }]);
   });
 
   it("asks which sheet when several have the table", async () => {

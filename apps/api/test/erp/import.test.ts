@@ -149,6 +149,34 @@ test("sales add up within a file, and a later file replaces them", async () => {
   expect(await north()).toMatchObject([{ units: 5, amount: -0.5 }]);
 });
 
+describe("a skipped row of sales", () => {
+  const send = (...lines: string[]) => {
+    const rows = lines.map((line) => line.replace("P;", `${c.productId};`));
+    return upload(c.admin, "sales", ["product;territory;period;units;amount", ...rows].join("\n"), {
+      skipInvalid: "true",
+    });
+  };
+  const unitsIn = async (month: string) =>
+    (await c.admin.get<Dashboard>(`/reports/dashboard?from=${month}-01&to=${month}-01`)).sales[0]?.units;
+
+  test.each([
+    ["a bad figure", "P;NORTH;2027-01;lots;1", [10, 7]],
+    ["a bad month", "P;North;soon;4;1", [10, 20]],
+    ["shifted cells", "P;North;2027-01;4;1;5", [10, 20]],
+    ["an unknown product", "Q;North;soon;4;1", [6, 7]],
+  ])("with %s leaves alone each sum that it may be part of", async (_, badRow, units) => {
+    await send("P;North;2027-01;10;1", "P;North;2027-02;20;1");
+    await send("P;North;2027-01;6;1", badRow, "P;North;2027-02;7;1");
+    expect([await unitsIn("2027-01"), await unitsIn("2027-02")]).toEqual(units);
+  });
+
+  test("says which rows went with it", async () => {
+    const reply = await send("P;North;2027-01;6;1", "P;North;2027-01;1;1", "P;North;2027-01;;1", "P;South;2027-01;7;1");
+    expect(reply).toMatchObject({ counts: [1, 0, 0], faults: ["4 units", "4 "], invalidRows: 3 });
+    expect(reply.errors[1]?.message).toContain("rows 2, 3");
+  });
+});
+
 test.each(importKind.options)("the template for %s has every column that the import reads", async (kind) => {
   const template = await (await c.admin.fetch(`/erp/template?kind=${kind}`)).text();
   const reply = await upload(c.admin, kind, template);

@@ -24,6 +24,31 @@ export const IMPORT_COLUMNS = {
 export type ImportColumn<K extends ImportKind = ImportKind> = (typeof IMPORT_COLUMNS)[K][
   "required" | "optional"][number];
 
+/** What the app and error messages call each column. A file may use these as its headers too. */
+export const IMPORT_COLUMN_TITLES = {
+  externalId: "ERP code",
+  name: "Name",
+  specialty: "Specialty",
+  institution: "Institution",
+  address: "Address",
+  city: "City",
+  phone: "Phone",
+  officeHours: "Office hours",
+  lat: "Latitude",
+  lng: "Longitude",
+  presentation: "Presentation",
+  active: "Active",
+  repEmail: "Representative's e-mail",
+  product: "Product code",
+  lot: "Lot",
+  expiry: "Expiry",
+  qty: "Quantity",
+  territory: "Territory",
+  period: "Month",
+  units: "Units",
+  amount: "Amount",
+} as const satisfies Record<ImportColumn, string>;
+
 export const importColumnsOf = (kind: ImportKind): ImportColumn[] => [
   ...IMPORT_COLUMNS[kind].required,
   ...IMPORT_COLUMNS[kind].optional,

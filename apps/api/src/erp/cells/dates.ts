@@ -7,7 +7,6 @@ type Readings = Record<Order, string | undefined>;
 
 const MAX_LENGTH = 60;
 const ORDER_NAMES: Record<Order, string> = { dmy: "day first", mdy: "month first" };
-const CHOOSE_ORDER = "Choose the date order (dateOrder=dmy or mdy)";
 const NO_DATE: Readings = { dmy: undefined, mdy: undefined };
 
 const MONTHS = new Map(
@@ -97,6 +96,9 @@ export function dateReader(contents: Content[], unit: "day" | "month", chosen: O
       return new Unreadable(`${doubt}. Write its dates one way`, "dateOrder");
     }
     if (inUnit(dmy) === inUnit(mdy)) return inUnit(dmy);
-    return new Unreadable(`${quoted(text)} is ambiguous: it could be ${dmy} or ${mdy}. ${CHOOSE_ORDER}`, "dateOrder");
+    return new Unreadable(
+      `${quoted(text)} is ambiguous: it could be ${dmy} or ${mdy}. Choose the date order`,
+      "dateOrder",
+    );
   };
 }

@@ -73,7 +73,7 @@ export function numberReader({ contents, neighbours, whole, chosen }: NumberColu
     }
     if (mark || point === undefined || comma === undefined || point === comma) return value;
     const doubt = `${quoted(String(content))} is ambiguous: it could be ${point} or ${comma}`;
-    return new Unreadable(`${doubt}. Choose the decimal mark (decimalMark=point or comma)`, "decimalMark");
+    return new Unreadable(`${doubt}. Choose the decimal mark`, "decimalMark");
   };
 }
 

@@ -1,14 +1,10 @@
-import { fold, type ImportColumn, importColumnsOf, type ImportQuery } from "@fieldvisit/shared";
+import { fold, IMPORT_COLUMN_TITLES, type ImportColumn, importColumnsOf, type ImportQuery } from "@fieldvisit/shared";
 import { type SheetRow, textOf } from "./sheet";
 
 export const ROWS_SEARCHED_FOR_HEADER = 50;
 const MAX_COLUMNS = 1000;
 
-const LONG_NAMES: Partial<Record<ImportColumn, string[]>> = {
-  lat: ["latitude"],
-  lng: ["longitude", "long", "lon"],
-  qty: ["quantity"],
-};
+const OTHER_NAMES: Partial<Record<ImportColumn, string[]>> = { lng: ["long", "lon"] };
 
 export type Matching = Pick<ImportQuery, "kind" | "columns">;
 
@@ -33,10 +29,9 @@ function asHeader({ number, cells }: SheetRow, { kind, columns = {} }: Matching)
   const positions: Header["positions"] = new Map();
   for (const column of importColumnsOf(kind)) {
     const choice = columns[column];
+    const names = [column, IMPORT_COLUMN_TITLES[column], ...(OTHER_NAMES[column] ?? [])];
     const candidates =
-      choice === undefined
-        ? [column, ...(LONG_NAMES[column] ?? [])].map((name) => named(name).filter((at) => !chosen.has(at)))
-        : [picked(choice)];
+      choice === undefined ? names.map((name) => named(name).filter((at) => !chosen.has(at))) : [picked(choice)];
     const found = candidates.find((candidate) => candidate.length > 0);
     if (found) positions.set(column, found);
   }

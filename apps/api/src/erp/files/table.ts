@@ -1,4 +1,10 @@
-import { IMPORT_COLUMNS, type ImportColumn, type ImportQuery, type ImportReply } from "@fieldvisit/shared";
+import {
+  IMPORT_COLUMN_TITLES,
+  IMPORT_COLUMNS,
+  type ImportColumn,
+  type ImportQuery,
+  type ImportReply,
+} from "@fieldvisit/shared";
 import { type Findings, quoted, UnreadableFile } from "../findings";
 import { readCsv } from "./csv";
 import { dataRows } from "./dataRows";
@@ -41,7 +47,7 @@ function chooseSheet(sheets: Sheet[], query: ImportQuery, findings: Findings): C
   if (!chosen) throw new UnreadableFile(EMPTY_FILE);
   if (fitting.length > 1) {
     const names = namesOf(fitting).map(quoted).join(", ");
-    findings.add(chosen.header.row, "", `Several sheets have these columns: ${names}. Choose one (sheet)`, "sheet");
+    findings.add(chosen.header.row, "", `Several sheets have these columns: ${names}. Choose the sheet`, "sheet");
   }
   return chosen;
 }
@@ -51,7 +57,7 @@ function matchColumns(header: Header, { kind, columns = {} }: ImportQuery, findi
   const positions: Table["positions"] = new Map();
   for (const column of [...required, ...optional]) {
     const [position, rival] = header.positions.get(column) ?? [];
-    const label = quoted(columns[column] || column);
+    const label = quoted(columns[column] || (header.labels[position ?? -1] ?? IMPORT_COLUMN_TITLES[column]));
     if (rival !== undefined) {
       findings.add(header.row, column, `More than one column is headed ${label}. Rename or remove one`);
     } else if (position !== undefined) {

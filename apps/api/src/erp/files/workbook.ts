@@ -1,14 +1,14 @@
 import { setImmediate } from "node:timers/promises";
-import { Unzip, UnzipInflate } from "fflate";
+import { Unzip, UnzipInflate, zipSync } from "fflate";
 import readWorkbookFile from "read-excel-file/node";
 import { UnreadableFile } from "../findings";
 import { addRow, type Cell, type Sheet, type SheetRow } from "./sheet";
+import { withShownText } from "./shownText";
 
 const MAX_INFLATED_BYTES = 200 * 1024 * 1024;
 const MAX_CELLS = 20_000_000;
 const SLICE_BYTES = 16 * 1024;
 const CELL_ADDRESS = /\sr=["']([A-Z]*)(\d+)["']/g;
-const LONGEST_ADDRESS = 32;
 
 const ZIP_SIGNATURE = "504b0304";
 const OLD_OFFICE_SIGNATURE = "d0cf11e0";
@@ -23,25 +23,18 @@ function columnNumber(letters: string): number {
   return number;
 }
 
-/** The reader inflates everything, and fills each sheet's rectangle out to its furthest cell, so both are measured first. */
-async function checkSize(bytes: Buffer): Promise<void> {
+/** The workbook's XML files. Latin-1 keeps every byte as it is, and the markup is ASCII. */
+async function unpack(bytes: Buffer): Promise<Map<string, string>> {
+  const parts = new Map<string, string>();
   let inflated = 0;
   let failure: Error | null = null;
-  const extents: { rows: number; columns: number }[] = [];
   const archive = new Unzip((entry) => {
-    const extent = { rows: 0, columns: 1 };
-    let tail = "";
-    if (entry.name.includes("worksheets/")) extents.push(extent);
+    if (!/\.(xml|rels)$/.test(entry.name)) return;
     entry.ondata = (error, data): void => {
       failure ??= error;
       if (error) return;
       inflated += data.length;
-      const xml = tail + Buffer.from(data).toString("latin1");
-      for (const [, letters = "", row] of xml.matchAll(CELL_ADDRESS)) {
-        extent.rows = Math.max(extent.rows, Number(row));
-        extent.columns = Math.max(extent.columns, columnNumber(letters));
-      }
-      tail = xml.slice(-LONGEST_ADDRESS);
+      parts.set(entry.name, (parts.get(entry.name) ?? "") + Buffer.from(data).toString("latin1"));
     };
     entry.start();
   });
@@ -54,9 +47,29 @@ async function checkSize(bytes: Buffer): Promise<void> {
     }
     await setImmediate();
   }
-  if (extents.reduce((sum, { rows, columns }) => sum + rows * columns, 0) > MAX_CELLS) {
+  return parts;
+}
+
+/** The reader fills a sheet's rectangle out to its furthest cell. */
+function cellsSpanned(sheet: string): number {
+  let [rows, columns] = [0, 1];
+  for (const [, letters = "", row] of sheet.matchAll(CELL_ADDRESS)) {
+    rows = Math.max(rows, Number(row));
+    columns = Math.max(columns, columnNumber(letters));
+  }
+  return rows * columns;
+}
+
+/** The same workbook, once it is known to be of a safe size, with its cells as the reader must find them. */
+async function prepare(bytes: Buffer): Promise<Buffer> {
+  const parts = await unpack(bytes);
+  const sheets = [...parts].filter(([path]) => path.includes("worksheets/"));
+  if (sheets.reduce((sum, [, xml]) => sum + cellsSpanned(xml), 0) > MAX_CELLS) {
     throw new UnreadableFile("The workbook spans more than 20 million cells. Delete the cells far outside the table");
   }
+  for (const [path, xml] of sheets) parts.set(path, withShownText(xml, parts.get("xl/styles.xml") ?? ""));
+  const files = Object.fromEntries([...parts].map(([path, xml]) => [path, Buffer.from(xml, "latin1")]));
+  return Buffer.from(zipSync(files, { level: 0 }).buffer);
 }
 
 export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
@@ -66,8 +79,7 @@ export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
     );
   }
   try {
-    await checkSize(bytes);
-    return (await readWorkbookFile(bytes)).map(({ sheet, data }) => {
+    return (await readWorkbookFile(await prepare(bytes))).map(({ sheet, data }) => {
       const rows: SheetRow[] = [];
       // The library's types name the Date constructor where its values are dates.
       data.forEach((cells, index) => addRow(rows, { number: index + 1, cells: cells as Cell[] }));

@@ -1,8 +1,8 @@
 import type { ImportReply } from "@fieldvisit/shared";
 import type { Viewer } from "../../lib/scope";
 import type { Store } from "../../store/store";
-import type { Findings } from "../findings";
-import type { Columns, Line, Values } from "./lines";
+import type { Findings, Values } from "../findings";
+import type { Columns, Line } from "./lines";
 
 const SAMPLE_PER_ACTION = 5;
 const COUNTS = { create: "created", update: "updated", keep: "unchanged" } as const;

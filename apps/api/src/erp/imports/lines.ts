@@ -7,7 +7,7 @@ import { numberReader, readCoordinate } from "../cells/numbers";
 import { codeReader, readPhone, readText, readYesOrNo } from "../cells/text";
 import type { SheetRow } from "../files/sheet";
 import type { Table } from "../files/table";
-import type { Findings } from "../findings";
+import type { Findings, Values } from "../findings";
 
 const ROWS_BETWEEN_PAUSES = 10_000;
 const PLAIN_READERS = {
@@ -16,8 +16,6 @@ const PLAIN_READERS = {
   yesOrNo: readYesOrNo,
   coordinate: readCoordinate,
 };
-
-export type Values = Record<string, string | number | boolean>;
 
 interface Column<Value> {
   type: keyof typeof PLAIN_READERS | "code" | "count" | "money" | "day" | "month";
@@ -34,7 +32,7 @@ export type Columns<V> = {
 export interface Line<V> {
   row: number;
   values: V;
-  /** A workbook held its code as a number, which has no leading zeros whatever the sheet shows. */
+  /** A workbook held its code as a number, which may have lost leading zeros. */
   numericCode: boolean;
 }
 
@@ -94,8 +92,8 @@ export async function readLines<V>(
       if (value instanceof Unreadable) findings.add(row, name, value.message, value.question);
       else if (value !== undefined) values[name] = value;
     }
-    if (!findings.isInvalid(row))
-      lines.push({ row, values: values as V, numericCode: typeof codes?.[index] === "number" });
+    if (findings.isInvalid(row)) findings.leaveOut(row, values);
+    else lines.push({ row, values: values as V, numericCode: typeof codes?.[index] === "number" });
   }
   return lines;
 }

@@ -1,4 +1,4 @@
-import type { ImportReply } from "@fieldvisit/shared";
+import type { ImportColumn, ImportReply } from "@fieldvisit/shared";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Card, Section, Stack, Text } from "@/components/ui";
@@ -23,7 +23,9 @@ export function ImportErrors({ reply: { errors, errorCount, columns } }: { reply
         {shown.map(({ row, column, message }, index) => (
           <Stack key={index} gap="xs">
             <Text variant="label" tone="danger">
-              {column ? t("erp.cell", { row, column: columns[column] ?? column }) : t("erp.row", { row })}
+              {column
+                ? t("erp.cell", { row, column: columns[column] ?? t(`erp.columns.${column as ImportColumn}`) })
+                : t("erp.row", { row })}
             </Text>
             <Text>{translateSentence(message)}</Text>
           </Stack>
