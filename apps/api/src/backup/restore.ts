@@ -64,6 +64,6 @@ export async function restoreBackup(db: Db, file: FileHandle, replace: boolean):
     await tx.update(clock).set({ tick: sql`greatest(${clock.tick}, ${before?.tick ?? 0})` });
     return inserted;
   });
-  await db.execute(sql`analyze`);
+  await db.execute(sql`vacuum analyze`);
   return { createdAt: head.createdAt, totalRows };
 }

@@ -19,8 +19,11 @@ const between = (day: SQL, { from, to }: ExportQuery): SQL =>
 
 const iso = (instant: string): string => `to_char(${instant} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS"Z"')`;
 const codeOf = (table: string): string => `coalesce(${table}.external_id, ${table}.id::text)`;
-const listOf = (column: string, table: string, ids: string): string =>
-  `(select string_agg(${column}, ' | ' order by ${column}) from ${table} where id = any(${ids}))`;
+
+/** As a join, so that the database remembers each list: most visits share a few. */
+const listOf = (column: string, table: string, ids: string): SQL =>
+  sql.raw(`left join lateral (
+    select string_agg(${column}, ' | ' order by ${column}) as list from ${table} where id = any(${ids})) ${table} on true`);
 
 /** The limit keeps this an index look-up for each row, where a plain join might read the whole table for each page. */
 const lookUp = (table: string, alias: string, id: string): SQL =>
@@ -51,7 +54,8 @@ export const EXPORTS: Record<ExportKind, ExportDefinition> = {
     scope: ownedByRep,
     order: VISIT_ORDER,
     where: (query) => between(sql`t.local_date`, query),
-    joins: sql`${rep} ${physician}`,
+    joins: sql`${rep} ${physician}
+      ${listOf("name", "products", "t.product_ids_presented")} ${listOf("title", "promotions", "t.promotion_ids")}`,
     columns: {
       id: "t.id",
       date: "t.local_date::text",
@@ -65,8 +69,8 @@ export const EXPORTS: Record<ExportKind, ExportDefinition> = {
       lng: "t.start_lng",
       accuracyM: "round(t.accuracy_m)",
       distanceFromPhysicianM: "round(t.distance_from_physician_m)",
-      products: listOf("name", "products", "t.product_ids_presented"),
-      promotions: listOf("title", "promotions", "t.promotion_ids"),
+      products: "products.list",
+      promotions: "promotions.list",
       samples: "t.units",
       flags: "array_to_string(t.flags, ' | ')",
       note: "t.note",
