@@ -14,7 +14,7 @@ const project = (platform) => ({
     "^lucide-react-native/icons/(.*)$": `${lucide}/icons/$1.js`,
   },
   transformIgnorePatterns: [
-    "/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/flash-list|uuid))",
+    "/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/flash-list|uuid|supercluster|kdbush))",
     "/node_modules/react-native-reanimated/plugin/",
     "/node_modules/@react-native/babel-preset/",
   ],

@@ -1,4 +1,5 @@
 import { jsonAs, type RequestOptions } from "@fieldvisit/device";
+import { useIsFocused } from "@react-navigation/native";
 import { useInfiniteQuery, type UseInfiniteQueryResult } from "@tanstack/react-query";
 import { useDevice } from "./device";
 
@@ -12,6 +13,7 @@ export function useServerPages<Page extends { next: string | null }, Item>(
   const { api } = useDevice();
   const query = useInfiniteQuery({
     queryKey: ["server", "pages", path, filter],
+    enabled: useIsFocused(),
     initialPageParam: undefined as string | undefined,
     queryFn: ({ pageParam, signal }) =>
       api.request(path, jsonAs(schema), { query: { ...filter, after: pageParam }, signal }),

@@ -1,6 +1,5 @@
 import { activeReps } from "@fieldvisit/device";
 import { isStalePosition, positionsReply, type TeamPosition, type User } from "@fieldvisit/shared";
-import { useIsFocused } from "@react-navigation/native";
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useDeviceQuery } from "./device";
 import { useServerQuery } from "./server";
@@ -27,12 +26,7 @@ interface TeamPositions {
 export function useTeamPositions(): TeamPositions {
   const now = useNow(AGEING_MS);
   const team = useDeviceQuery(activeReps);
-  const positions = useServerQuery(
-    "/team/positions",
-    positionsReply,
-    {},
-    { refetchInterval: REFRESH_MS, enabled: useIsFocused() },
-  );
+  const positions = useServerQuery("/team/positions", positionsReply, {}, { refetchInterval: REFRESH_MS });
   const byRep = new Map(positions.data?.positions.map((position) => [position.repId, position]));
   const members = (team.data ?? []).map((rep): Member => {
     const position = positions.data && (byRep.get(rep.id) ?? null);

@@ -1,12 +1,13 @@
 import type { Point } from "@fieldvisit/shared";
 import Constants from "expo-constants";
 import { Directory, Paths } from "expo-file-system";
-import { type ReactNode, useEffect, useEffectEvent, useRef } from "react";
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet } from "react-native";
 import MapView, { type LatLng, Marker, Polyline, type Region, UrlTile } from "react-native-maps";
 import { useRemembered } from "@/hooks/remembered";
 import { useTheme } from "@/theme";
+import { pinsToDraw, type Viewport } from "./clusters";
 import { PinFace, PositionDot } from "./PinFace";
 import { type CanvasProps, framing, isNearAny } from "./pins";
 
@@ -38,12 +39,20 @@ function regionAround(points: readonly Point[]): Region {
   return { latitude, longitude, latitudeDelta, longitudeDelta };
 }
 
+const viewportOf = ({ latitude, longitude, latitudeDelta, longitudeDelta }: Region): Viewport => [
+  longitude - longitudeDelta / 2,
+  latitude - latitudeDelta / 2,
+  longitude + longitudeDelta / 2,
+  latitude + latitudeDelta / 2,
+];
+
 export function MapCanvas(props: CanvasProps): ReactNode {
   const { label, pins, joined, position, tileUrl, online, onBlank } = props;
   const { t } = useTranslation();
   const { name: scheme, tones } = useTheme();
   const map = useRef<MapView>(null);
   const { points, key } = framing(props);
+  const [region, setRegion] = useState(() => regionAround(points));
 
   // The system does not say what it has cached, so the place last drawn with a connection stands for it.
   const drawnAt = useRemembered("mapDrawnAt", online ? pins[0]?.point : undefined);
@@ -52,7 +61,8 @@ export function MapCanvas(props: CanvasProps): ReactNode {
     if (blank) onBlank();
   }, [blank, onBlank]);
 
-  const frame = useEffectEvent(() => map.current?.animateToRegion(regionAround(points)));
+  const show = (places: Point[]): void => map.current?.animateToRegion(regionAround(places));
+  const frame = useEffectEvent(() => show(points));
   useEffect(() => frame(), [key]);
 
   if (!online && (blank || drawnAt === undefined)) return null;
@@ -64,6 +74,7 @@ export function MapCanvas(props: CanvasProps): ReactNode {
       accessibilityLabel={label}
       style={StyleSheet.absoluteFill}
       initialRegion={regionAround(points)}
+      onRegionChangeComplete={setRegion}
       userInterfaceStyle={scheme === "dark" ? "dark" : "light"}
       mapType={tileUrl && Platform.OS === "android" ? "none" : "standard"}
       toolbarEnabled={false}
@@ -89,7 +100,7 @@ export function MapCanvas(props: CanvasProps): ReactNode {
           <PositionDot />
         </Marker>
       )}
-      {pins.map((pin) => (
+      {pinsToDraw(props, viewportOf(region), show).map((pin) => (
         <Marker
           // Android draws a marker's view into a bitmap, so a new look needs a new marker.
           key={[pin.id, pin.text, pin.tone, pin.caption].join()}

@@ -1,4 +1,5 @@
 import { ApiClient, Device, systemClock } from "@fieldvisit/device";
+import { NavigationContainer } from "@react-navigation/native";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import Constants from "expo-constants";
@@ -60,7 +61,9 @@ function open(props) {
   const wrapper = ({ children }) => (
     <KitProvider>
       <DeviceContext value={device}>
-        <QueryClientProvider client={client}>{children}</QueryClientProvider>
+        <QueryClientProvider client={client}>
+          <NavigationContainer>{children}</NavigationContainer>
+        </QueryClientProvider>
       </DeviceContext>
     </KitProvider>
   );
@@ -94,6 +97,21 @@ test("the view moves to a focused pin, but not because a pin moved", async () =>
   expect(mockAnimate).not.toHaveBeenCalled();
   screen.rerender(map({ focus: "2" }));
   expect(mockAnimate).toHaveBeenCalledWith(expect.objectContaining({ latitude: 4.7 }));
+  await act(() => remembered("mapDrawnAt"));
+});
+
+test("a crowd is drawn as counts, which open into the pins in view", async () => {
+  const town = Array.from({ length: 300 }, (_, index) => pin(`T${index}`, 4 + index / 100_000));
+  open({ pins: [...town, pin("Far", 11), { ...pin("Chosen", 4), raised: true }] });
+  const crowd = await screen.findByLabelText(/^300 close together/);
+  const drawn = () => screen.getAllByTestId("marker").map((marker) => marker.props.accessibilityLabel);
+  expect(drawn()).toEqual(expect.arrayContaining(["Stop Far", "Stop Chosen"]));
+  fireEvent.press(crowd);
+  expect(mockAnimate).toHaveBeenLastCalledWith(expect.objectContaining({ latitude: expect.closeTo(4) }));
+
+  const region = { latitude: 4, longitude: -74, latitudeDelta: 0.00003, longitudeDelta: 0.00003 };
+  fireEvent(screen.getByTestId("native-map"), "regionChangeComplete", region);
+  expect(drawn().sort()).toEqual(["Stop Chosen", "Stop T0", "Stop T1"]);
   await act(() => remembered("mapDrawnAt"));
 });
 

@@ -1,5 +1,6 @@
 export const map = {
   you: "Your position",
+  cluster: "{{number}} close together. Zoom in on them",
   zoomIn: "Zoom in",
   zoomOut: "Zoom out",
   offline: "No map of this area is saved on this device, so only the list is shown until you are online.",

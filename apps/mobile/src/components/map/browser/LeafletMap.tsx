@@ -1,5 +1,6 @@
 import "leaflet/dist/leaflet.css";
 import "./map.css";
+import type { Point } from "@fieldvisit/shared";
 import { control, latLngBounds, type Map as LeafletView, map as createMap, polyline } from "leaflet";
 import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
@@ -8,6 +9,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { IconButton, Stack, Touchable } from "@/components/ui";
 import { space, useTheme } from "@/theme";
+import { pinsToDraw, type Viewport } from "../clusters";
 import { PinFace, PositionDot } from "../PinFace";
 import { type CanvasProps, framing } from "../pins";
 import { CachedTiles } from "./CachedTiles";
@@ -37,17 +39,34 @@ function useLeaflet(): { ground: RefObject<HTMLDivElement | null>; map: LeafletV
   return { ground, map };
 }
 
+function show(map: LeafletView, points: Point[]): void {
+  map.fitBounds(latLngBounds(points), {
+    paddingTopLeft: [32, 32],
+    paddingBottomRight: [76, 56],
+    maxZoom: CLOSEST_FRAME_ZOOM,
+    animate: false,
+  });
+}
+
+/** Null until the map has been framed. */
+function useViewport(map: LeafletView | null): Viewport | null {
+  const [view, setView] = useState<Viewport | null>(null);
+  useEffect(() => {
+    if (!map) return;
+    const follow = (): void => {
+      const bounds = map.getBounds();
+      setView([bounds.getWest(), bounds.getSouth(), bounds.getEast(), bounds.getNorth()]);
+    };
+    map.on("moveend", follow);
+    return () => void map.off("moveend", follow);
+  }, [map]);
+  return view;
+}
+
 /** Frames the pins when they or the map's size change. A covered screen has no size, and comes back as it was left. */
 function useFraming(map: LeafletView | null, props: CanvasProps): void {
   const { points, key } = framing(props);
-  const frame = useEffectEvent(() =>
-    map?.fitBounds(latLngBounds(points), {
-      paddingTopLeft: [32, 32],
-      paddingBottomRight: [76, 56],
-      maxZoom: CLOSEST_FRAME_ZOOM,
-      animate: false,
-    }),
-  );
+  const frame = useEffectEvent(() => map && show(map, points));
   useEffect(() => {
     if (!map) return;
     let framedAt = "";
@@ -82,6 +101,7 @@ export function LeafletMap(props: CanvasProps): ReactNode {
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
   const { ground, map } = useLeaflet();
+  const view = useViewport(map);
   useFraming(map, props);
   useTiles(map, props);
 
@@ -105,7 +125,8 @@ export function LeafletMap(props: CanvasProps): ReactNode {
         </Placed>
       )}
       {map &&
-        pins.map((pin) => (
+        view &&
+        pinsToDraw(props, view, (points) => show(map, points)).map((pin) => (
           <Placed key={pin.id} map={map} point={pin.point} tooltip={pin.label} lift={pin.raised ? ON_TOP : 0}>
             <Touchable label={pin.label} onPress={pin.onPress}>
               <PinFace {...pin} />
