@@ -8,6 +8,7 @@ import {
   physicianCard,
   type Query,
   specialties,
+  stockByProduct,
   unitsByProduct,
 } from "../src";
 import { migrate } from "../src/store/migrations";
@@ -48,6 +49,14 @@ describe("likely duplicates", () => {
     expect(names(await read(likelyDuplicates, added.id))).toEqual(["Peña, Ana", "A. Peña Rojas", "Ana Maria PENA"]);
   });
 
+  it("are found among hundreds who share two words of the name", async () => {
+    const added = physician("Ana Duarte Rojas", { status: "pending", phone: "555 0101" });
+    const relatives = Array.from({ length: 300 }, () => physician("Abel Duarte Rojas"));
+    const likely = [physician("Zoe Duarte Rojas", { phone: "5550101" }), physician("Rojas, Ana")];
+    const read = await holding(added, ...relatives, ...likely);
+    expect(await read(likelyDuplicates, added.id)).toEqual(likely);
+  });
+
   it("are not relatives", async () => {
     const added = physician("Ana Duarte Rojas", { status: "pending" });
     expect(await (await holding(added, physician("Luis Duarte Rojas")))(likelyDuplicates, added.id)).toEqual([]);
@@ -81,6 +90,22 @@ it("adds samples up by product, and loses none whose lot is unknown", async () =
   expect(await read(unitsByProduct, deliveries)).toEqual([
     { productId: "p", name: "Cardiol", units: 5 },
     { productId: null, name: null, units: 1 },
+  ]);
+});
+
+it("leaves a lot out of the stock once it is both empty and expired", async () => {
+  const lot = (id: string, expiry: string, qtyOnHand: number) => ({
+    id,
+    productId: "p",
+    repId: "me",
+    lot: id,
+    expiry,
+    qtyOnHand,
+  });
+  const lots = [lot("spent", "2030-01-01", 0), lot("empty", "2030-01-02", 0), lot("expired", "2030-01-01", 4)];
+  const read = await storeWith((db) => db.put("lots", lots));
+  expect(await read(stockByProduct, "me", "2030-01-02")).toMatchObject([
+    { units: 4, lots: [{ id: "expired" }, { id: "empty" }] },
   ]);
 });
 

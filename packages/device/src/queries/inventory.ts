@@ -1,5 +1,6 @@
-import { fold, type Product, type StockMovement, unitsIn } from "@fieldvisit/shared";
+import { isExpired, type Product, type StockMovement } from "@fieldvisit/shared";
 import type { Reader } from "../store/Reader";
+import { inNameOrder } from "./order";
 import { type NamedLot, namedLots, type RepLot, repLots } from "./stock";
 
 export interface ProductStock {
@@ -10,20 +11,20 @@ export interface ProductStock {
   lots: RepLot[];
 }
 
-/** A representative's stock, in order of product name. */
-export async function stockByProduct(db: Reader, repId: string): Promise<ProductStock[]> {
+/** A representative's stock, in order of product name. Lots that are both empty and expired would only pile up. */
+export async function stockByProduct(db: Reader, repId: string, day: string): Promise<ProductStock[]> {
   const byProduct = new Map<string, RepLot[]>();
-  const lots = (await repLots(db, repId)).sort((a, b) => Number(a.qtyOnHand === 0) - Number(b.qtyOnHand === 0));
+  const lots = (await repLots(db, repId))
+    .filter((lot) => lot.qtyOnHand > 0 || !isExpired(lot, day))
+    .sort((a, b) => Number(a.qtyOnHand === 0) - Number(b.qtyOnHand === 0));
   for (const lot of lots) byProduct.set(lot.productId, [...(byProduct.get(lot.productId) ?? []), lot]);
-  const nameOf = ({ product }: ProductStock): string => fold(product?.name ?? "");
-  return [...byProduct]
-    .map(([productId, own]) => ({
-      productId,
-      product: own[0]?.product,
-      units: unitsIn(own.map((lot) => ({ qty: lot.qtyOnHand }))),
-      lots: own,
-    }))
-    .sort((a, b) => (nameOf(a) < nameOf(b) ? -1 : 1));
+  const stock = [...byProduct].map(([productId, own]) => ({
+    productId,
+    product: own[0]?.product,
+    units: own.reduce((sum, lot) => sum + lot.qtyOnHand, 0),
+    lots: own,
+  }));
+  return inNameOrder(stock, ({ product }) => product?.name ?? "");
 }
 
 export interface StockEvent {

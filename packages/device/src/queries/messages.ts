@@ -1,5 +1,6 @@
 import { mayMessage, type Message, type User } from "@fieldvisit/shared";
 import type { Reader } from "../store/Reader";
+import { knownUsers } from "./users";
 
 export interface Conversation {
   userId: string;
@@ -52,8 +53,7 @@ async function writableAmong(db: Reader, users: User[]): Promise<User[]> {
 }
 
 /** Everyone whom the signed-in user can write to, by name. */
-export const recipients = async (db: Reader): Promise<User[]> =>
-  writableAmong(db, await db.list("users", "ORDER BY doc ->> 'name' COLLATE NOCASE"));
+export const recipients = async (db: Reader): Promise<User[]> => writableAmong(db, await knownUsers(db));
 
 export interface ThreadMessage extends Message {
   /** Its op, until the server has acknowledged it, and why it was refused if it was. */

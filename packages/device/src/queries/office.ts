@@ -1,22 +1,22 @@
-import { fold, type Objective, type Product, type Promotion, type Route, type User } from "@fieldvisit/shared";
+import type { Objective, Product, Promotion, Route, User } from "@fieldvisit/shared";
 import type { Reader } from "../store/Reader";
+import { inNameOrder } from "./order";
 import { activeReps } from "./users";
 
 /** In order of name. */
-export async function allProducts(db: Reader): Promise<Product[]> {
-  const keyed = (await db.list("products")).map((product) => ({ product, key: fold(product.name) }));
-  return keyed.sort((a, b) => (a.key < b.key ? -1 : 1)).map(({ product }) => product);
-}
+export const allProducts = async (db: Reader): Promise<Product[]> =>
+  inNameOrder(await db.list("products"), (product) => product.name);
 
 /** The last to end comes first. */
 export const allPromotions = (db: Reader): Promise<Promotion[]> =>
   db.list("promotions", "ORDER BY doc ->> 'endDate' DESC, doc ->> 'title'");
 
-/** One representative's, or everyone's. The latest period comes first. */
+/** One representative's, or everyone's. The latest period comes first, and then the order is by name. */
 export const listObjectives = (db: Reader, { repId, limit }: { repId?: string; limit: number }): Promise<Objective[]> =>
   db.list(
     "objectives",
-    "WHERE rep_id = coalesce(?, rep_id) ORDER BY doc ->> 'periodEnd' DESC, rep_id, doc ->> 'metric' DESC LIMIT ?",
+    `WHERE rep_id = coalesce(?, rep_id) ORDER BY doc ->> 'periodEnd' DESC,
+       (SELECT users.doc ->> 'name' FROM users WHERE users.id = rep_id), rep_id, doc ->> 'metric' DESC LIMIT ?`,
     repId ?? null,
     limit,
   );

@@ -2,7 +2,7 @@ import { likeness, nameWords, phoneKey, type Physician, searchWords, type Visit 
 import type { Reader } from "../store/Reader";
 
 export interface PhysicianSearch {
-  /** Every word must appear in the name, specialty or city, whatever its case or accents. */
+  /** Every word must appear in the name, specialty, city or end of the phone number, whatever its case or accents. */
   text?: string;
   specialty?: string;
   /** Approved and pending unless given. */
@@ -75,6 +75,7 @@ export async function pendingPhysicianCount(db: Reader): Promise<number> {
   return row?.count ?? 0;
 }
 
+const MOST_CANDIDATES = 40;
 const MOST_DUPLICATES = 5;
 
 /** Approved physicians who may be the same person, the likeliest first. */
@@ -83,14 +84,17 @@ export async function likelyDuplicates(db: Reader, id: string): Promise<Physicia
   if (!physician) return [];
   const words = nameWords(physician.name);
   if (words.length === 0) return [];
-  // SQL only narrows the field, within the search index; `likeness` judges.
-  const sharedWords = words.map(() => "(instr(search_key, ?) > 0)").join(" + ");
-  const phone = phoneKey(physician.phone);
+  // SQL only narrows the field, within the search index; `likeness` judges. A shorter name is likelier to be part of this one.
+  const shared = words.map((_, index) => `(instr(search_key, ?${index + 2}) > 0)`).join(" + ");
+  const samePhone = "(?1 <> '' AND instr(search_key, ?1))";
   const candidates = await db.list(
     "physicians",
-    `INDEXED BY physicians_by_name WHERE status = 'approved' AND ${sharedWords} > 0
-       AND (${sharedWords} >= ? OR replace(doc ->> 'phone', ' ', '') LIKE ?)`,
-    ...[...words, ...words, words.length > 1 ? 2 : 1, phone ? `%${phone}` : null],
+    `WHERE rowid IN (
+       SELECT rowid FROM physicians INDEXED BY physicians_by_name
+       WHERE status = 'approved' AND ${shared} + ${samePhone} >= ${Math.min(words.length, 2)}
+       ORDER BY ${shared} + ${samePhone} DESC, instr(search_key, char(10)) LIMIT ${MOST_CANDIDATES})`,
+    phoneKey(physician.phone),
+    ...words,
   );
   return candidates
     .map((candidate) => ({ candidate, score: likeness(physician, candidate) }))

@@ -3,13 +3,12 @@ import { isDiscardable } from "../queue/discardable";
 import { IS_RECORD, MAX_ATTEMPTS, type PendingOp, selectOps } from "../queue/ops";
 import type { Reader } from "../store/Reader";
 
-export async function pendingCount(db: Reader): Promise<number> {
-  const [row] = await db.rows<{ count: number }>(
-    ["queue"],
-    `SELECT count(*) AS count FROM ops WHERE state = 'waiting' AND ${IS_RECORD}`,
-  );
-  return row?.count ?? 0;
+async function countWaiting(db: Reader, condition: string): Promise<number> {
+  const sql = `SELECT count(*) AS count FROM ops WHERE state = 'waiting' AND ${condition}`;
+  return (await db.rows<{ count: number }>(["queue"], sql))[0]?.count ?? 0;
 }
+
+export const pendingCount = (db: Reader): Promise<number> => countWaiting(db, IS_RECORD);
 
 /** By record id, for each record that the server does not have yet: why it was refused, or null while it just waits. */
 export async function unsentRecords(db: Reader): Promise<Record<string, { error: string | null }>> {
@@ -51,16 +50,18 @@ async function subjectOf(db: Reader, op: PendingOp): Promise<string | undefined>
   }
 }
 
+const HAS_FAILED = `attempts >= ${MAX_ATTEMPTS}`;
+
 /** Ops that have been refused five times. */
 export async function failedOps(db: Reader): Promise<FailedOp[]> {
   const failed: FailedOp[] = [];
-  for (const op of await selectOps(db, `state = 'waiting' AND attempts >= ${MAX_ATTEMPTS}`)) {
+  for (const op of await selectOps(db, `state = 'waiting' AND ${HAS_FAILED}`)) {
     failed.push({ ...op, discardable: await isDiscardable(db, op), subject: await subjectOf(db, op) });
   }
   return failed;
 }
 
-export const failedCount = async (db: Reader): Promise<number> => (await failedOps(db)).length;
+export const failedCount = (db: Reader): Promise<number> => countWaiting(db, HAS_FAILED);
 
 const IS_REFUSED = "state = 'waiting' AND op = 'upsert' AND error IS NOT NULL";
 

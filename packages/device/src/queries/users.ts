@@ -1,11 +1,10 @@
-import { fold, type User } from "@fieldvisit/shared";
+import type { User } from "@fieldvisit/shared";
 import type { Reader } from "../store/Reader";
+import { inNameOrder } from "./order";
 
 /** Everyone on the device, in order of name. */
-export async function knownUsers(db: Reader): Promise<User[]> {
-  const users = await db.list("users");
-  return users.sort((a, b) => fold(a.name).localeCompare(fold(b.name)));
-}
+export const knownUsers = async (db: Reader): Promise<User[]> =>
+  inNameOrder(await db.list("users"), (user) => user.name);
 
 /** A supervisor's team, or every representative for an administrator. The device also holds people who are only correspondents. */
 export async function activeReps(db: Reader): Promise<User[]> {

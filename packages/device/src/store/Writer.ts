@@ -1,9 +1,10 @@
-import { type Collection, fold, type Physician, type Records } from "@fieldvisit/shared";
+import { type Collection, fold, phoneKey, type Physician, type Records } from "@fieldvisit/shared";
 import type { SqlValue } from "../ports";
 import { IN_LIST, Reader, type Topic } from "./Reader";
 
 // SQLite cannot remove accents, so the key is computed here. The name leads, which makes it the sort key too.
-const searchKeyOf = ({ name, specialty, city }: Physician): string => fold(`${name}\n${specialty}\n${city}`);
+const searchKeyOf = ({ name, specialty, city, phone }: Physician): string =>
+  fold(`${name}\n${specialty}\n${city}\n${phoneKey(phone)}`);
 
 /** Writes inside one transaction, and notes what changed. */
 export class Writer extends Reader {

@@ -8,6 +8,25 @@ import { useDeviceQuery } from "@/hooks/device";
 export const NO_FILTERS = { text: "", specialty: "", pendingOnly: false };
 export type Filters = typeof NO_FILTERS;
 
+// On its own, so that the whole directory is scanned for specialties only when they are asked for.
+function SpecialtySheet({
+  chosen,
+  ...sheet
+}: {
+  chosen: string;
+  onPick: (specialty: string) => void;
+  onClose: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const known = useDeviceQuery(specialties).data;
+  if (!known) return null;
+  const options = [
+    { value: "", label: t("physicians.allSpecialties") },
+    ...known.map((name) => ({ value: name, label: name })),
+  ];
+  return <OptionSheet {...sheet} title={t("physicians.fields.specialty")} options={options} chosen={[chosen]} />;
+}
+
 export function PhysicianFilters({
   value,
   onChange,
@@ -17,7 +36,7 @@ export function PhysicianFilters({
 }): ReactNode {
   const { t } = useTranslation();
   const [choosing, setChoosing] = useState(false);
-  const known = useDeviceQuery(specialties).data ?? [];
+
   const { text, specialty, pendingOnly } = value;
   return (
     <>
@@ -37,13 +56,8 @@ export function PhysicianFilters({
         />
       </Inline>
       {choosing && (
-        <OptionSheet
-          title={t("physicians.fields.specialty")}
-          options={[
-            { value: "", label: t("physicians.allSpecialties") },
-            ...known.map((name) => ({ value: name, label: name })),
-          ]}
-          chosen={[specialty]}
+        <SpecialtySheet
+          chosen={specialty}
           onClose={() => setChoosing(false)}
           onPick={(specialty) => {
             setChoosing(false);

@@ -19,7 +19,7 @@ interface StockListProps {
 export function StockList({ repId, onPickLot }: StockListProps): ReactNode {
   const { t } = useTranslation();
   const day = useDevice().stockDay(useToday());
-  const query = useDeviceQuery(stockByProduct, repId);
+  const query = useDeviceQuery(stockByProduct, repId, day);
   const card = ({ product, units, lots }: ProductStock): ReactNode => (
     <Card divided>
       <Row

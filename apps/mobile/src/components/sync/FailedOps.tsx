@@ -2,6 +2,7 @@ import { type FailedOp, failedOps } from "@fieldvisit/device";
 import CloudAlert from "lucide-react-native/icons/cloud-alert";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { ShowMore } from "@/components/charts/ShowMore";
 import { Button, Card, confirm, Inline, Row, Section, Text } from "@/components/ui";
 import { useCommand } from "@/hooks/command";
 import { useDevice, useDeviceQuery } from "@/hooks/device";
@@ -49,9 +50,7 @@ export function FailedOps(): ReactNode {
   if (!ops?.length) return null;
   return (
     <Section title={t("sync.failedTitle")}>
-      {ops.map((op) => (
-        <FailedOpCard key={op.id} op={op} />
-      ))}
+      <ShowMore items={ops}>{(op) => <FailedOpCard key={op.id} op={op} />}</ShowMore>
     </Section>
   );
 }

@@ -10,6 +10,8 @@ export function List<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRe
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"
+      // A browser's default is twice a phone's, and every row drawn ahead delays the screen.
+      drawDistance={250}
       ItemSeparatorComponent={Gap}
       contentContainerStyle={styles.content}
       ListHeaderComponentStyle={props.ListHeaderComponent ? styles.header : undefined}

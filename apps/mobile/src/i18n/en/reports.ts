@@ -1,5 +1,6 @@
 export const reports = {
   everyone: "Everyone",
+  searchReps: "Search name or territory",
   period: "Period",
   from: "From",
   to: "To",

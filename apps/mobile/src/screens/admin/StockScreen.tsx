@@ -3,8 +3,10 @@ import PackagePlus from "lucide-react-native/icons/package-plus";
 import Users from "lucide-react-native/icons/users";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { NoMatches } from "@/components/admin/NoMatches";
 import { RefusedBanner } from "@/components/sync/RefusedBanner";
 import { ConnectionBadge } from "@/components/sync/ConnectionBadge";
+import { useRepSearch } from "@/components/team/RepSearch";
 import { Button, EmptyState, List, QueryView, Row, Screen } from "@/components/ui";
 import { useDeviceQuery } from "@/hooks/device";
 import { formatNumber } from "@/i18n";
@@ -15,11 +17,16 @@ export function StockScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const units = useDeviceQuery(unitsByRep).data ?? {};
+  const users = useDeviceQuery(knownUsers);
+  // Someone who has left or been promoted still answers for the lots that they held.
+  const holders = users.data?.filter(({ id, role, active }) => (role === "rep" && active) || id in units);
+  const search = useRepSearch(holders?.length);
   return (
     <Screen
       title={t("sections.Stock")}
       actions={<ConnectionBadge />}
       scroll={false}
+      toolbar={search.field}
       footer={
         <Button
           large
@@ -30,15 +37,16 @@ export function StockScreen(): ReactNode {
       }
     >
       <RefusedBanner entity="stockMovement" />
-      <QueryView inset query={useDeviceQuery(knownUsers)}>
-        {(users) => (
+      <QueryView
+        inset
+        query={{ data: holders, error: users.error, refetch: users.refetch }}
+        empty={<EmptyState icon={Users} title={t("reports.noReps")} message={t("admin.stock.noRepsHint")} />}
+      >
+        {(reps) => (
           <List
-            // Someone who has left or been promoted still answers for the lots that they held.
-            data={users.filter(({ id, role, active }) => (role === "rep" && active) || id in units)}
+            data={reps.filter(search.matches)}
             keyExtractor={({ id }) => id}
-            ListEmptyComponent={
-              <EmptyState icon={Users} title={t("reports.noReps")} message={t("admin.stock.noRepsHint")} />
-            }
+            ListEmptyComponent={NoMatches}
             renderItem={({ item: { id, name, territory } }) => (
               <Row
                 icon={initialsOf(name)}

@@ -6,7 +6,9 @@ import Users from "lucide-react-native/icons/users";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { NoMatches } from "@/components/admin/NoMatches";
 import { useUnsentPill } from "@/components/sync/recordState";
+import { useRepSearch } from "@/components/team/RepSearch";
 import {
   DateField,
   EmptyState,
@@ -18,7 +20,7 @@ import {
   Row,
   Screen,
 } from "@/components/ui";
-import { useDeviceQuery } from "@/hooks/device";
+import { useDeviceSearch } from "@/hooks/device";
 import { useToday } from "@/hooks/time";
 import { formatDay } from "@/i18n";
 import { initialsOf } from "@/lib/initials";
@@ -35,6 +37,8 @@ export function RoutesScreen(): ReactNode {
   // Older routes are not on the device, and would look like days with none.
   const oldest = shiftDay(today, -HISTORY_DAYS.supervisor);
   const day = field.day.safeParse(typed).success && typed >= oldest ? typed : today;
+  const query = useDeviceSearch(teamRoutes, day);
+  const search = useRepSearch(query.data?.length);
 
   function progressOf({ stops }: Route): PillProps {
     const done = stops.filter((stop) => stop.status === "completed").length;
@@ -50,28 +54,32 @@ export function RoutesScreen(): ReactNode {
       subtitle={formatDay(day, "long")}
       scroll={false}
       toolbar={
-        <Inline style={styles.days}>
-          <View style={[styles.date, { flexBasis }]}>
-            <DateField label={t("planning.date")} value={typed} min={oldest} onChange={setTyped} />
-          </View>
-          <IconButton
-            icon={ChevronLeft}
-            label={t("planning.previousDay")}
-            disabled={day === oldest}
-            onPress={() => setTyped(shiftDay(day, -1))}
-          />
-          <IconButton icon={ChevronRight} label={t("planning.nextDay")} onPress={() => setTyped(shiftDay(day, 1))} />
-        </Inline>
+        <>
+          <Inline style={styles.days}>
+            <View style={[styles.date, { flexBasis }]}>
+              <DateField label={t("planning.date")} value={typed} min={oldest} onChange={setTyped} />
+            </View>
+            <IconButton
+              icon={ChevronLeft}
+              label={t("planning.previousDay")}
+              disabled={day === oldest}
+              onPress={() => setTyped(shiftDay(day, -1))}
+            />
+            <IconButton icon={ChevronRight} label={t("planning.nextDay")} onPress={() => setTyped(shiftDay(day, 1))} />
+          </Inline>
+          {search.field}
+        </>
       }
     >
       <QueryView
         inset
-        query={useDeviceQuery(teamRoutes, day)}
+        query={query}
         empty={<EmptyState icon={Users} title={t("reports.noReps")} message={t("planning.noRepsHint")} />}
       >
         {(team) => (
           <List
-            data={team}
+            data={team.filter(({ rep }) => search.matches(rep))}
+            ListEmptyComponent={NoMatches}
             keyExtractor={({ rep }) => rep.id}
             renderItem={({ item: { rep, route } }) => (
               <Row

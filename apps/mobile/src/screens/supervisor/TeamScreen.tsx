@@ -2,9 +2,11 @@ import { STALE_POSITION_MS } from "@fieldvisit/shared";
 import Users from "lucide-react-native/icons/users";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { NoMatches } from "@/components/admin/NoMatches";
 import { PinMap } from "@/components/map/PinMap";
 import { ConnectionBadge } from "@/components/sync/ConnectionBadge";
 import { memberPin, MemberRow } from "@/components/team/MemberRow";
+import { useRepSearch } from "@/components/team/RepSearch";
 import { Button, EmptyState, List, Notice, QueryView, Screen } from "@/components/ui";
 import { useTeamPositions } from "@/hooks/teamPositions";
 import { describeError } from "@/i18n";
@@ -13,6 +15,8 @@ export function TeamScreen(): ReactNode {
   const { t } = useTranslation();
   const { team, members, positions, now } = useTeamPositions();
   const [focus, setFocus] = useState<string>();
+  const search = useRepSearch(members.length);
+  const found = members.filter(({ rep }) => search.matches(rep));
   const summary = t("map.team.summary", {
     recent: members.filter((member) => member.recent).length,
     count: members.length,
@@ -34,6 +38,7 @@ export function TeamScreen(): ReactNode {
       title={t("sections.Team")}
       subtitle={positions.data && members.length > 0 ? summary : undefined}
       actions={<ConnectionBadge />}
+      toolbar={search.field}
     >
       <QueryView
         inset
@@ -44,12 +49,13 @@ export function TeamScreen(): ReactNode {
           <PinMap
             label={t("map.team.label")}
             focus={focus}
-            pins={members.flatMap((member) =>
+            pins={found.flatMap((member) =>
               memberPin(member, now, member.rep.id === focus, () => setFocus(member.rep.id)),
             )}
           >
             <List
-              data={members}
+              data={found}
+              ListEmptyComponent={NoMatches}
               keyExtractor={({ rep }) => rep.id}
               ListHeaderComponent={
                 failure || showAll ? (
