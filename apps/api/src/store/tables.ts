@@ -52,15 +52,27 @@ export async function jsonRows<Found>(db: schema.Db, query: SQL, { reuse = false
   return result?.rows ?? [];
 }
 
-const ROWS_PER_STATEMENT = 5000;
+/** The embedded engine never gives back the memory that its largest statement took. */
+export const ROWS_PER_STATEMENT = 5000;
+
+interface Insertion<Given> {
+  /** Adds the columns that a row lacks, a statement's worth at a time, so that a large import is never copied whole. */
+  complete?: (row: Given) => object;
+  onConflict?: SQL;
+}
 
 /** Inserts any number of rows, each with every column, in few statements. */
-export async function insertAll(db: schema.Db, table: PgTable, rows: object[], onConflict = sql``): Promise<void> {
+export async function insertAll<Given extends object>(
+  db: schema.Db,
+  table: PgTable,
+  rows: Given[],
+  { complete = (row) => row, onConflict = sql`` }: Insertion<Given> = {},
+): Promise<void> {
   const columns = Object.entries(getTableColumns(table));
   const names = sql.raw(columns.map(([, column]) => `"${column.name}"`).join());
   const shape = sql.raw(columns.map(([key, column]) => `"${key}" ${column.getSQLType()}`).join());
   for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
-    const chunk = JSON.stringify(rows.slice(start, start + ROWS_PER_STATEMENT));
+    const chunk = JSON.stringify(rows.slice(start, start + ROWS_PER_STATEMENT).map(complete));
     await db.execute(
       schema.reusable(
         sql`insert into ${table} (${names}) select * from json_to_recordset(${chunk}) as given(${shape}) ${onConflict}`,

@@ -25,7 +25,7 @@ interface Traits<Row> {
 export class WorkingSet<Row extends { id: string }> {
   /** Null stands for a row that is known not to exist. */
   private readonly rows = new Map<string, Row | null>();
-  private readonly groups = new Map<string, Set<string>>();
+  private readonly groups = new Map<string, string[]>();
   private readonly ticks = new Map<string, number>();
   private readonly absentIds = new Set<string>();
   private readonly deletedIds = new Set<string>();
@@ -66,7 +66,7 @@ export class WorkingSet<Row extends { id: string }> {
   }
 
   group(key: string): Row[] {
-    const members = [...(this.groups.get(key) ?? [])].flatMap((id) => this.get(id) ?? []);
+    const members = (this.groups.get(key) ?? []).flatMap((id) => this.get(id) ?? []);
     return members.filter((row) => this.traits.groupOf?.(row) === key);
   }
 
@@ -91,16 +91,23 @@ export class WorkingSet<Row extends { id: string }> {
   async save(): Promise<void> {
     const { tx } = this.journal;
     if (this.deletedIds.size > 0) await tx.delete(this.table).where(isAnyOf(this.table.id, [...this.deletedIds]));
-    const rows = this.changed().map((row) => ({ ...row, ...this.traits.derive?.(row), tick: this.ticks.get(row.id) }));
+    const rows = this.changed();
     if (rows.length === 0) return;
     const allNew = this.traits.appendOnly || rows.every(({ id }) => this.absentIds.has(id));
-    await insertAll(tx, this.table, rows, allNew ? undefined : replaceOnConflict(this.table));
+    await insertAll(tx, this.table, rows, {
+      complete: (row) => ({ ...row, ...this.traits.derive?.(row), tick: this.ticks.get(row.id) }),
+      onConflict: allNew ? undefined : replaceOnConflict(this.table),
+    });
   }
 
   private remember(row: Row): void {
     this.rows.set(row.id, row);
     const key = this.traits.groupOf?.(row);
-    if (key) this.groups.set(key, (this.groups.get(key) ?? new Set<string>()).add(row.id));
+    if (!key) return;
+    // An import makes a group of one for each of its rows, and a Set apiece would take more memory than the row.
+    const members = this.groups.get(key);
+    if (!members) this.groups.set(key, [row.id]);
+    else if (!members.includes(row.id)) members.push(row.id);
   }
 
   private noteChange(id: string): void {

@@ -4,6 +4,7 @@ import { sql } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
 import { isAnyOf } from "../../lib/sql";
 import type { Store } from "../../store/store";
+import { ROWS_PER_STATEMENT } from "../../store/tables";
 import type { WorkingSet } from "../../store/workingSet";
 import { tidy } from "../cells/cell";
 import { quoted } from "../findings";
@@ -24,8 +25,11 @@ export async function loadByCode<Row extends Coded>(
   codes: string[],
 ): Promise<(code: string) => Row | undefined> {
   const distinct = [...new Set(codes)];
-  await rows.loadWhere(isAnyOf(column, distinct));
-  await rows.load(distinct.map((code) => (code.length === UUID_LENGTH ? field.id.safeParse(code).data : null)));
+  for (let start = 0; start < distinct.length; start += ROWS_PER_STATEMENT) {
+    const some = distinct.slice(start, start + ROWS_PER_STATEMENT);
+    await rows.loadWhere(isAnyOf(column, some));
+    await rows.load(some.map((code) => (code.length === UUID_LENGTH ? field.id.safeParse(code).data : null)));
+  }
   return (code) => rows.group(code)[0] ?? rows.get(code.toLowerCase());
 }
 

@@ -119,7 +119,7 @@ export const salesImporter: Importer<SalesValues> = {
       const territory = known?.territory ?? spellings.get(caseless(values.territory)) ?? values.territory;
       if (!same) changed.push({ productId, territory, period: values.period, units, amount: values.amount });
     }
-    const replace = sql`on conflict (period, territory, product_id) do update set units = excluded.units, amount = excluded.amount`;
-    return () => insertAll(tx, sales, changed, replace);
+    const onConflict = sql`on conflict (period, territory, product_id) do update set units = excluded.units, amount = excluded.amount`;
+    return () => insertAll(tx, sales, changed, { onConflict });
   },
 };
