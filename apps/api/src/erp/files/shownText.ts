@@ -16,8 +16,10 @@ const WHOLE_VALUE = /(<(?:\w+:)?c\s[^<>]*)(>\s*(?:<(?:\w+:)?f\b[^<]*(?:<\/(?:\w+
 
 /** For each cell style, how many digits its format pads a number to, as 00000 does. */
 function paddedWidths(styles: string): number[] {
-  const codes = new Map(tags(styles, "numFmt").map((tag) => [formatIdOf(tag), formatCodeOf(tag)]));
-  return tags(styles.split("cellXfs")[1] ?? "", "xf").map(
+  // Conditional formats follow these two, and number their own formats.
+  const [formats = "", cellStyles = ""] = styles.split("cellXfs");
+  const codes = new Map(tags(formats, "numFmt").map((tag) => [formatIdOf(tag), formatCodeOf(tag)]));
+  return tags(cellStyles, "xf").map(
     (style) => /^0{2,30}(?=;|$)/.exec(codes.get(formatIdOf(style)) ?? "")?.[0].length ?? 0,
   );
 }
