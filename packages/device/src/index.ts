@@ -1,9 +1,9 @@
-export { ApiClient, type SessionKeeper, signIn } from "./api/ApiClient";
+export { ApiClient, signIn } from "./api/ApiClient";
 export { jsonAs, noContent, type RequestOptions, type Server, streamedBytes } from "./api/request";
 export { RequestError } from "./api/RequestError";
 export { Device, type Query } from "./Device";
 export { type MaterialCopy, Materials } from "./materials/Materials";
-export { announceNewMessages, type IncomingMessage } from "./live/announce";
+export { announceNewMessages } from "./live/announce";
 export { LiveLink, type OpenSocket } from "./live/LiveLink";
 export {
   isSharingExplained,
@@ -28,7 +28,7 @@ export * from "./queries/visitRecord";
 export type { PendingOp } from "./queue/ops";
 export type { Reader, Topic } from "./store/Reader";
 export type { SyncStatus } from "./sync/SyncLoop";
-export { correctClosedVisit, type CorrectionInput, recordMissed, sampleChanges } from "./visit/closedVisits";
+export { correctClosedVisit, recordMissed, sampleChanges } from "./visit/closedVisits";
 export { startFlags, type VisitDraft, withOutcome, withoutPromotion, withProduct, withPromotion } from "./visit/draft";
 export type { OpenVisitState } from "./visit/OpenVisit";
 export * from "./visit/suggestions";

@@ -1,6 +1,6 @@
 export * from "./limits";
 export * as field from "./schemas/fields";
-export { cleanText, describeIssue, type LogType, type Metric, type Outcome, type Role } from "./schemas/fields";
+export { describeIssue, type LogType, type Metric, type Outcome, type Role } from "./schemas/fields";
 export * from "./schemas/payloads";
 export * from "./schemas/records";
 export * from "./schemas/visitPayloads";

@@ -27,5 +27,6 @@ export const jsonBody = <Schema extends ZodType>(schema: Schema): JsonContent<Sc
   required: true,
 });
 
+export const binary = { schema: { type: "string", format: "binary" } } as const;
 export const errorResponses = { default: json(errorReply, "What went wrong, and what to do about it") };
 export const bearer = [{ bearer: [] }];

@@ -11,12 +11,11 @@ import { createRoute } from "@hono/zod-openapi";
 import { csvHeader } from "../erp/exports/csv";
 import { exportCsv } from "../erp/exports/exportCsv";
 import { importFile } from "../erp/imports/importFile";
-import { bearer, createRouter, errorResponses, json } from "../lib/openapi";
+import { bearer, binary, createRouter, errorResponses, json } from "../lib/openapi";
 import { signedIn } from "../middleware/auth";
 import { limitBody } from "../middleware/limits";
 
-const file = { schema: { type: "string", format: "binary" } } as const;
-const csvReply = { description: "CSV in UTF-8, with a byte-order mark", content: { "text/csv": file } };
+const csvReply = { description: "CSV in UTF-8, with a byte-order mark", content: { "text/csv": binary } };
 
 const download = (name: string): Record<string, string> => ({
   "Content-Type": "text/csv; charset=utf-8",
@@ -34,7 +33,7 @@ erpRoutes.openapi(
     middleware: [signedIn("admin"), limitBody(MAX_UPLOAD_BYTES)],
     request: {
       query: importQuery,
-      body: { description: "The file's bytes", content: { "application/octet-stream": file } },
+      body: { description: "The file's bytes", content: { "application/octet-stream": binary } },
     },
     responses: {
       200: json(importReply, "What was imported or, in a dry run, would be"),

@@ -10,12 +10,11 @@ import {
 import { createRoute } from "@hono/zod-openapi";
 import * as z from "zod";
 import { ApiError } from "../lib/errors";
-import { bearer, createRouter, errorResponses, json } from "../lib/openapi";
+import { bearer, binary, createRouter, errorResponses, json } from "../lib/openapi";
 import { addMaterial, materialUrlOf, pageImage, pageUrlsOf } from "../materials/store";
 import { signedIn } from "../middleware/auth";
 import { limitBody } from "../middleware/limits";
 
-const binary = { schema: { type: "string", format: "binary" } } as const;
 const noSuchMaterial = (): ApiError =>
   new ApiError(404, "not_found", "This material is not on the server. Ask an administrator to upload it again");
 

@@ -4,7 +4,7 @@ import type { OpenSocket } from "../../src";
 type Listener = (event: { data: unknown }) => void;
 
 /** A socket with no server: the test says what happens to it. */
-export class FakeSocket {
+class FakeSocket {
   readonly sent: { type: string; data: Op }[] = [];
   closed = false;
   private readonly listeners: [string, Listener][] = [];

@@ -3,4 +3,4 @@ export { Disk } from "./Disk";
 export { ManualClock } from "./ManualClock";
 export { Phone } from "./Phone";
 export { openSqlite } from "./sqlite";
-export { FakeSocket, fakeSockets } from "./FakeSocket";
+export { fakeSockets } from "./FakeSocket";

@@ -2,7 +2,7 @@ import type { StopStatus, Visit } from "../schemas/records";
 import { distanceM, type Fix } from "./geo";
 
 export const PING_INTERVAL_MS = 5 * 60_000;
-export const PING_DISTANCE_M = 200;
+const PING_DISTANCE_M = 200;
 export const MAX_SHIFT_MS = 12 * 3_600_000;
 
 /** Every 5 minutes or 200 m. A jump within the fix's own margin of error is not movement. */

@@ -5,7 +5,7 @@ import { MAX_LIST_LENGTH, MAX_QUANTITY, MAX_TEXT_LENGTH } from "../limits";
 const UNSTORABLE = /[\0\uD800-\uDFFF]/gu;
 const isPlausibleYear = (value: string): boolean => value >= "1900" && value < "9999-12-31T";
 
-export const cleanText = (value: string): string => value.replace(UNSTORABLE, "");
+const cleanText = (value: string): string => value.replace(UNSTORABLE, "");
 
 const storable = (): z.ZodString => z.string("Enter text").overwrite(cleanText);
 const tooLong = (max: number): string => `Use at most ${max} characters`;
@@ -14,6 +14,7 @@ export const line = (max: number): z.ZodString => storable().trim().max(max, too
 export const requiredLine = (max: number, message: string): z.ZodString => line(max).min(1, message);
 export const longText = storable().max(MAX_TEXT_LENGTH, tooLong(MAX_TEXT_LENGTH));
 export const requiredText = longText.refine((value) => value.trim() !== "", "Write something first");
+export const reason = requiredLine(1000, "Give a reason");
 
 /** Text that may be left out. Scripts write a blank as null. */
 export const optionalText = (text: z.ZodType<string, string>): z.ZodOptional<z.ZodType<string, string | null>> =>
@@ -29,6 +30,7 @@ export const idList = z
   .overwrite((ids) => [...new Set(ids)]);
 
 export const day = z.iso.date("Enter a date as YYYY-MM-DD").refine(isPlausibleYear, "Check the year");
+export const END_BEFORE_START = "The end must be on or after the start";
 /** Rewritten to one spelling in UTC, so that instants compare as strings. */
 export const instant = z.iso
   .datetime({ offset: true, abort: true, error: "Expected an ISO 8601 time" })
@@ -48,6 +50,7 @@ const LATITUDE = "Enter a latitude from -90 to 90";
 const LONGITUDE = "Enter a longitude from -180 to 180";
 export const latitude = z.number(LATITUDE).min(-90, LATITUDE).max(90, LATITUDE);
 export const longitude = z.number(LONGITUDE).min(-180, LONGITUDE).max(180, LONGITUDE);
+export const HALF_A_LOCATION = "Give both latitude and longitude";
 export const metres = z.number().min(0).max(50_000_000);
 
 const QUANTITY = "Enter a whole number from 1 to 1,000,000";

@@ -30,9 +30,9 @@ export const physicianPayload = physicianFields
     updatedAt: field.instant,
     status: field.physicianStatus.optional(),
   })
-  .refine(({ lat, lng }) => typeof lat === typeof lng, { path: ["lng"], error: "Give both latitude and longitude" });
+  .refine(({ lat, lng }) => typeof lat === typeof lng, { path: ["lng"], error: field.HALF_A_LOCATION });
 
-export const physicianReviewPayload = z
+const physicianReviewPayload = z
   .object({
     decision: z.enum(["approve", "reject", "merge"]),
     mergeInto: field.id.nullish(),
@@ -44,12 +44,12 @@ export const physicianReviewPayload = z
   });
 
 /** Our own screens ask for a reason, though the op does not. */
-export const rejectionForm = z.object({ reason: field.requiredLine(1000, "Give a reason") });
+export const rejectionForm = z.object({ reason: field.reason });
 
 const repId = z.guid("Choose a representative").toLowerCase();
 
 export const routePayload = z.object({ repId, date: field.day, physicianIds: field.idList });
-export const routeOrderPayload = z.object({ physicianIds: field.idList });
+const routeOrderPayload = z.object({ physicianIds: field.idList });
 
 export const logEntryPayload = z.object({
   date: field.day,
@@ -59,9 +59,9 @@ export const logEntryPayload = z.object({
 });
 
 export const messagePayload = z.object({ toUserId: field.id, text: field.requiredText });
-export const messageReadPayload = z.object({ upTo: field.id });
+const messageReadPayload = z.object({ upTo: field.id });
 
-export const pingPayload = z.object({
+const pingPayload = z.object({
   lat: field.latitude,
   lng: field.longitude,
   accuracyM: field.metres,
@@ -79,7 +79,6 @@ export const productPayload = z.object({
 /** Material that our own server holds. Any other address is an outside link, and never gets the token. */
 export const isOwnMaterial = (url: string): boolean => /^\/materials\/[0-9a-f-]{36}$/.test(url);
 const webLink = z.url({ protocol: /^https?$/ });
-const END_BEFORE_START = "The end must be on or after the start";
 
 export const promotionPayload = z
   .object({
@@ -97,13 +96,16 @@ export const promotionPayload = z
       .transform((url) => url || null)
       .nullish(),
   })
-  .refine((promotion) => promotion.endDate >= promotion.startDate, { path: ["endDate"], error: END_BEFORE_START });
+  .refine((promotion) => promotion.endDate >= promotion.startDate, {
+    path: ["endDate"],
+    error: field.END_BEFORE_START,
+  });
 
 export const objectivePayload = z
   .object({ repId, periodStart: field.day, periodEnd: field.day, metric: field.metric, target: field.quantity })
   .refine((objective) => objective.periodEnd >= objective.periodStart, {
     path: ["periodEnd"],
-    error: END_BEFORE_START,
+    error: field.END_BEFORE_START,
   });
 
 export const allocationPayload = z.object({
@@ -120,7 +122,7 @@ export const adjustmentPayload = z.object({
   type: z.literal("adjustment"),
   stockLotId: field.id,
   qty: z.int(ADJUSTMENT).refine((qty) => qty !== 0 && Math.abs(qty) <= MAX_QUANTITY, ADJUSTMENT),
-  reason: field.requiredLine(1000, "Give a reason"),
+  reason: field.reason,
 });
 
 /** The payload of an `upsert`, by op entity. The device checks it before queueing, and the server on arrival. */

@@ -54,15 +54,13 @@ const completed = common
     error: "Samples cannot be delivered to an absent physician",
   });
 
-export const missReasonSchema = field.requiredLine(1000, "Give a reason");
-
 const missed = common
   .extend({
     status: z.literal("missed"),
     startLat: fix.startLat.nullish(),
     startLng: fix.startLng.nullish(),
     accuracyM: fix.accuracyM.nullish(),
-    missReason: missReasonSchema,
+    missReason: field.reason,
   })
   .refine((visit) => visit.deliveries.length === 0, {
     path: ["deliveries"],

@@ -124,7 +124,7 @@ export const exportQuery = z
   .object({ kind: exportKind, from: field.day.optional(), to: field.day.optional() })
   .refine(({ from, to }) => !from || !to || to >= from, {
     path: ["to"],
-    error: "The end must be on or after the start",
+    error: field.END_BEFORE_START,
   });
 
 export type ImportQuery = z.infer<typeof importQuery>;

@@ -8,5 +8,3 @@ export const materialUploadReply = z.object({ materialUrl: z.string() });
 
 /** WebP images in reading order. Each address is relative to the server, needs the token, and never changes. */
 export const materialReply = z.object({ pages: z.array(z.string()) });
-
-export type Material = z.infer<typeof materialReply>;

@@ -4,7 +4,7 @@ import { movementRecord, visitRecord } from "../schemas/records";
 
 export const dashboardQuery = z
   .object({ from: field.day, to: field.day, repId: field.id.optional(), today: field.day.optional() })
-  .refine((query) => query.to >= query.from, { path: ["to"], error: "The end must be on or after the start" });
+  .refine((query) => query.to >= query.from, { path: ["to"], error: field.END_BEFORE_START });
 
 /** The longest period for which the dashboard gives each day's schedule. */
 export const MAX_SCHEDULE_DAYS = 62;

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { physicians } from "@fieldvisit/db";
-import { locationOf, newPhysician } from "@fieldvisit/shared";
+import { field, locationOf, newPhysician } from "@fieldvisit/shared";
 import { addPhysician, editPhysician } from "../../store/physicians";
 import { changesTo, identityCheck, loadByCode, missingName } from "./codes";
 import { physicianColumns, type PhysicianValues } from "./columns";
@@ -20,8 +20,7 @@ export const physicianImporter: Importer<PhysicianValues> = {
       const known = find(externalId);
       const error = identityError(line, known);
       if (error) return error;
-      if (typeof lat !== typeof lng)
-        return new CellError(lat === undefined ? "lat" : "lng", "Give both latitude and longitude");
+      if (typeof lat !== typeof lng) return new CellError(lat === undefined ? "lat" : "lng", field.HALF_A_LOCATION);
       const location = locationOf({ lat, lng });
 
       if (!known) {

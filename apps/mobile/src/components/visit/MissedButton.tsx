@@ -1,4 +1,4 @@
-import { missReasonSchema } from "@fieldvisit/shared";
+import { field } from "@fieldvisit/shared";
 import CalendarX from "lucide-react-native/icons/calendar-x";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -25,7 +25,7 @@ export function MissedButton({ record, allowed = () => true }: MissedButtonProps
   const [details, setDetails] = useState("");
   const save = useCommand(
     async () => {
-      const reason = missReasonSchema.safeParse([chosen, details.trim()].filter(Boolean).join(": "));
+      const reason = field.reason.safeParse([chosen, details.trim()].filter(Boolean).join(": "));
       if (!reason.success) throw new Error(reason.error.issues[0]?.message);
       const visitId = await record(reason.data);
       setOpen(false);
