@@ -1,4 +1,4 @@
-import { jest } from "@jest/globals";
+import { afterEach, expect, jest } from "@jest/globals";
 import { setUpTests } from "react-native-reanimated";
 
 setUpTests();
@@ -26,3 +26,7 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
     measureItemLayout: box(64),
   };
 });
+
+// React reports misuse, such as an update outside `act`, only on the console.
+const consoleError = jest.spyOn(console, "error");
+afterEach(() => expect(consoleError.mock.calls.splice(0)).toEqual([]));

@@ -37,6 +37,8 @@ beforeAll(async () => {
 afterAll(() => server.disconnect());
 
 beforeEach(() => {
+  // The app answers a real server and its own timers whenever they come, which no `act` can enclose.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   unboxPhone().position = positionAt(CLINIC);
 });
 
