@@ -133,3 +133,19 @@ test("an objective is set, changed and deleted", async ({ page, emptyCompany }) 
   await deleteRecord(page);
   await expect.poll(objectives).toEqual([]);
 });
+
+test("an objective still names a representative who has left", async ({ page, emptyCompany: company }) => {
+  const { rep } = await company.team();
+  await company.admin.save("objective", {
+    repId: rep.id,
+    metric: "visits",
+    target: 5,
+    periodStart: today(),
+    periodEnd: today(),
+  });
+  await company.admin.call(`/users/${rep.id}`, { active: false }, "PATCH");
+  await signIn(page, company.admin);
+  await openSection(page, "Objectives");
+  await button(page, /^Rita Sample/).click();
+  await expect(button(page, "Representative: Rita Sample")).toBeVisible();
+});

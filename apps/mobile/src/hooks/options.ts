@@ -1,9 +1,16 @@
-import { activeReps, allProducts } from "@fieldvisit/device";
+import { activeReps, allProducts, type Reader } from "@fieldvisit/device";
+import type { User } from "@fieldvisit/shared";
 import type { Option } from "@/components/ui";
 import { useDeviceQuery } from "./device";
 
-export function useRepOptions(): Option[] {
-  const reps = useDeviceQuery(activeReps).data ?? [];
+async function repsWith(db: Reader, chosenId = ""): Promise<User[]> {
+  const [reps, chosen] = [await activeReps(db), await db.get("users", chosenId)];
+  return chosen && !reps.some(({ id }) => id === chosenId) ? [chosen, ...reps] : reps;
+}
+
+/** Active representatives, and the one that a form opened with, who may have left since. */
+export function useRepOptions(chosenId?: string): Option[] {
+  const reps = useDeviceQuery(repsWith, chosenId).data ?? [];
   return reps.map(({ id, name, territory }) => ({ value: id, label: name, detail: territory }));
 }
 

@@ -5,7 +5,7 @@ import { toast } from "@/components/ui";
 import { useDevice } from "./device";
 import { type Pages, useDevicePages } from "./pages";
 
-export type PhysicianFilter = Omit<PhysicianSearch, "limit">;
+type PhysicianFilter = Omit<PhysicianSearch, "limit">;
 
 export const usePhysicianPages = (filter: PhysicianFilter): Pages<Physician> =>
   useDevicePages(searchPhysicians, filter);

@@ -1,3 +1,4 @@
+import type { Point } from "@fieldvisit/shared";
 import { format } from "date-fns/format";
 import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
 import { parseISO } from "date-fns/parseISO";
@@ -12,7 +13,7 @@ const MINUTE_MS = 60_000;
 // parseISO reads YYYY-MM-DD as local midnight; `new Date` would read it as UTC, which is yesterday in the Americas.
 const toDate = (moment: Moment): Date => (typeof moment === "string" ? parseISO(moment) : new Date(moment));
 
-/** "6 Jan" (short), "6 Jan 2027" (medium), "Wed 6 Jan" (weekday), "Wednesday 6 January" (long) or "January 2027" (month). */
+/** "6 Jan" (short), "6 Jan 2027" (medium), "Wed 6 Jan" (weekday) or "Wednesday 6 January" (long). */
 export function formatDay(day: Moment, style: keyof typeof patterns.day = "medium"): string {
   return format(toDate(day), i18n.t(`format.day.${style}`));
 }
@@ -68,7 +69,12 @@ export function formatDistance(metres: number): string {
     : i18n.t("format.kilometres", { value: formatNumber(metres / 1000, 1) });
 }
 
-/** "1 Jan 2027 – 31 Jan 2027", or one day alone. */
+/** "1 Jan – 31 Jan 2027", "1 Dec 2026 – 31 Jan 2027", or one day alone. */
 export function formatPeriod(from: string, to: string): string {
-  return from === to ? formatDay(from) : i18n.t("format.period", { from: formatDay(from), to: formatDay(to) });
+  if (from === to) return formatDay(from);
+  const sameYear = from.slice(0, 4) === to.slice(0, 4);
+  return i18n.t("format.period", { from: formatDay(from, sameYear ? "short" : "medium"), to: formatDay(to) });
 }
+
+/** "4.65330, -74.08360", which is to about a metre. */
+export const formatPoint = ({ lat, lng }: Point): string => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;

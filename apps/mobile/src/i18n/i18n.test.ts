@@ -1,8 +1,22 @@
-import { formatAgo, formatDay, formatDistance, formatDuration, formatPercent, i18n, translateSentence } from "@/i18n";
+import {
+  formatAgo,
+  formatDay,
+  formatDistance,
+  formatDuration,
+  formatPercent,
+  formatPeriod,
+  i18n,
+  translateSentence,
+} from "@/i18n";
 
 test("a calendar day is the same day in any time zone", () => {
   expect(formatDay("2027-01-01")).toBe("1 Jan 2027");
   expect(formatDay("2027-03-14", "long")).toBe("Sunday 14 March");
+});
+
+test("a period names its first year only if that is another", () => {
+  expect(formatPeriod("2027-01-01", "2027-01-31")).toBe("1 Jan – 31 Jan 2027");
+  expect(formatPeriod("2026-12-01", "2027-01-31")).toBe("1 Dec 2026 – 31 Jan 2027");
 });
 
 test("figures change unit where their rounding does", () => {

@@ -27,7 +27,7 @@ export async function stockByProduct(db: Reader, repId: string, day: string): Pr
   return inNameOrder(stock, ({ product }) => product?.name ?? "");
 }
 
-export interface StockEvent {
+interface StockEvent {
   movement: StockMovement;
   lot: NamedLot | undefined;
   physicianName: string | undefined;

@@ -1,7 +1,7 @@
 import type { LogEntry } from "@fieldvisit/shared";
 import type { Reader } from "../store/Reader";
 
-export type AuthoredLogEntry = LogEntry & { repName: string | undefined };
+type AuthoredLogEntry = LogEntry & { repName: string | undefined };
 
 /** One representative's entries, or all that the device holds. The latest day comes first. */
 export async function logEntries(

@@ -60,7 +60,7 @@ export interface ThreadMessage extends Message {
   unsent?: { opId: string; error: string | null };
 }
 
-export interface Thread {
+interface Thread {
   user: User | undefined;
   canWrite: boolean;
   /** The newest `limit`, oldest first. */

@@ -49,7 +49,7 @@ export async function physicianCard(db: Reader, id: string): Promise<PhysicianCa
 export const visitsToPhysician = (db: Reader, physicianId: string): Promise<Visit[]> =>
   db.list("visits", "WHERE physician_id = ? ORDER BY started_at DESC", physicianId);
 
-export interface ProductUnits {
+interface ProductUnits {
   productId: string | null;
   name: string | null;
   units: number;

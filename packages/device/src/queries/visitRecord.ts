@@ -4,7 +4,7 @@ import { type NamedLot, namedLots } from "./stock";
 
 export const storedVisit = (db: Reader, id: string): Promise<Visit | undefined> => db.get("visits", id);
 
-export type VisitReferences = Pick<Visit, "physicianId" | "repId" | "productIdsPresented" | "promotionIds"> & {
+type VisitReferences = Pick<Visit, "physicianId" | "repId" | "productIdsPresented" | "promotionIds"> & {
   lotIds: string[];
 };
 

@@ -29,7 +29,9 @@ export const idList = z
   .max(MAX_LIST_LENGTH, `Choose at most ${MAX_LIST_LENGTH}`)
   .overwrite((ids) => [...new Set(ids)]);
 
-export const day = z.iso.date("Enter a date as YYYY-MM-DD").refine(isPlausibleYear, "Check the year");
+export const day = z.iso
+  .date({ error: ({ input }) => (input === "" ? "Enter a date" : "Enter a date as YYYY-MM-DD") })
+  .refine(isPlausibleYear, "Check the year");
 export const END_BEFORE_START = "The end must be on or after the start";
 /** Rewritten to one spelling in UTC, so that instants compare as strings. */
 export const instant = z.iso

@@ -1,6 +1,6 @@
 import { type allocationPayload, isExpired } from "@fieldvisit/shared";
 import type { ReactNode } from "react";
-import { type Control, useWatch } from "react-hook-form";
+import { type Control, useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type * as z from "zod";
 import { Card, FormDate, FormNumber, FormSelect, FormText, Notice } from "@/components/ui";
@@ -13,10 +13,16 @@ export function AllocationFields({ control }: { control: AllocationControl }): R
   const { t } = useTranslation();
   const today = useToday();
   const expiry = useWatch({ control, name: "expiry" });
+  const { defaultValues } = useFormState({ control });
   return (
     <>
       <Card>
-        <FormSelect control={control} name="repId" label={t("account.roles.rep")} options={useRepOptions()} />
+        <FormSelect
+          control={control}
+          name="repId"
+          label={t("account.roles.rep")}
+          options={useRepOptions(defaultValues?.repId)}
+        />
         <FormSelect control={control} name="productId" label={t("admin.stock.product")} options={useProductOptions()} />
         <FormText
           control={control}

@@ -27,7 +27,7 @@ export function ReadingQuestions({ reply, options, onChange }: ReadingQuestionsP
         {asksSheet && (
           <SelectField
             label={t("erp.sheet")}
-            placeholder={t("erp.choose")}
+
             options={reply.sheets.map((sheet) => ({ value: sheet, label: sheet }))}
             value={asks("sheet") ? options.sheet : reply.sheet}
             onChange={(sheet) => onChange({ sheet, columns: undefined })}
@@ -36,7 +36,7 @@ export function ReadingQuestions({ reply, options, onChange }: ReadingQuestionsP
         {asksDateOrder && (
           <SelectField
             label={t("erp.dateOrder.label")}
-            placeholder={t("erp.choose")}
+
             options={DATE_ORDERS.map((value) => ({ value, label: t(`erp.dateOrder.${value}`) }))}
             value={options.dateOrder}
             onChange={(dateOrder) => onChange({ dateOrder })}
@@ -45,7 +45,7 @@ export function ReadingQuestions({ reply, options, onChange }: ReadingQuestionsP
         {asksDecimalMark && (
           <SelectField
             label={t("erp.decimalMark.label")}
-            placeholder={t("erp.choose")}
+
             options={DECIMAL_MARKS.map((value) => ({ value, label: t(`erp.decimalMark.${value}`) }))}
             value={options.decimalMark}
             onChange={(decimalMark) => onChange({ decimalMark })}

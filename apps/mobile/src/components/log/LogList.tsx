@@ -1,4 +1,5 @@
 import { logEntries } from "@fieldvisit/device";
+import type { LogEntry } from "@fieldvisit/shared";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useUnsentPill } from "@/components/sync/recordState";
@@ -19,6 +20,7 @@ export function LogList({ repId, empty, onOpen }: LogListProps): ReactNode {
   const { t } = useTranslation();
   const { query, more } = useDevicePages(logEntries, { repId });
   const unsentPill = useUnsentPill();
+  const kindAndDay = (type: LogEntry["type"], date: string): string => `${t(`log.types.${type}`)} · ${formatDay(date)}`;
   return (
     <QueryView inset query={query} empty={empty}>
       {(entries) => (
@@ -30,8 +32,8 @@ export function LogList({ repId, empty, onOpen }: LogListProps): ReactNode {
           renderItem={({ item: { id, type, date, text, repName } }) => (
             <Row
               {...LOG_LOOKS[type]}
-              title={[!onOpen && repName, t(`log.types.${type}`), formatDay(date)].filter(Boolean).join(" · ")}
-              detail={text}
+              title={(!onOpen && repName) || kindAndDay(type, date)}
+              detail={onOpen ? text : `${kindAndDay(type, date)}\n${text}`}
               detailLines={onOpen && 3}
               pill={unsentPill(id)}
               onPress={onOpen && (() => onOpen(id))}

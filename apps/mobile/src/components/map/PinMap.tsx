@@ -3,7 +3,7 @@ import MapPinOff from "lucide-react-native/icons/map-pin-off";
 import { type ReactNode, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Notice, Text } from "@/components/ui";
+import { type Action, Button, Notice, Text } from "@/components/ui";
 import { useRemembered } from "@/hooks/remembered";
 import { useServerQuery } from "@/hooks/server";
 import { useIsOnline } from "@/hooks/sync";
@@ -12,6 +12,8 @@ import { canDrawMap, MapCanvas } from "./MapCanvas";
 import type { CanvasProps } from "./pins";
 
 interface PinMapProps extends Omit<CanvasProps, "tileUrl" | "online" | "onBlank"> {
+  /** A button in the map's corner. */
+  action?: Action;
   /** The same things as a list that scrolls itself. It takes the map's room when there is no map. */
   children: ReactNode;
 }
@@ -22,7 +24,7 @@ function useTiles(): MapTiles | null | undefined {
 }
 
 /** A map over its list, or beside it in a wide window. It fills a `<Screen scroll={false} spacious>`. */
-export function PinMap({ children, ...canvas }: PinMapProps): ReactNode {
+export function PinMap({ action, children, ...canvas }: PinMapProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const wide = useIsWide();
@@ -41,6 +43,7 @@ export function PinMap({ children, ...canvas }: PinMapProps): ReactNode {
       {drawn && (
         <View testID="map" style={[styles.frame, beside ? styles.frameBeside : styles.frameAbove]}>
           {tiles !== undefined && <MapCanvas {...canvas} tileUrl={tiles && tiles.url} {...{ online, onBlank }} />}
+          {action && <Button {...action} style={styles.action} />}
           {tiles && (
             <Text variant="micro" muted style={styles.credit}>
               {tiles.attribution}
@@ -69,6 +72,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.hairline,
     backgroundColor: colors.well,
   },
+  action: { position: "absolute", top: space.sm, left: space.sm },
   credit: {
     position: "absolute",
     right: 0,

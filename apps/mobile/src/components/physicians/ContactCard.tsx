@@ -1,4 +1,4 @@
-import { locationOf, type Physician, type Point } from "@fieldvisit/shared";
+import { locationOf, type Physician } from "@fieldvisit/shared";
 import Building from "lucide-react-native/icons/building";
 import Clock from "lucide-react-native/icons/clock";
 import MapPin from "lucide-react-native/icons/map-pin";
@@ -7,9 +7,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Linking } from "react-native";
 import { Card, IconButton, Row, toastError } from "@/components/ui";
-
-/** To about a metre. */
-export const formatPoint = ({ lat, lng }: Point): string => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+import { formatPoint } from "@/i18n";
 
 export function ContactCard({ physician }: { physician: Physician }): ReactNode {
   const { t } = useTranslation();

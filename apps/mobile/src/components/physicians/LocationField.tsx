@@ -10,7 +10,7 @@ import { FixStatus } from "@/components/location/FixStatus";
 import { Button, Card, FormNumber, IconButton, Row, Section } from "@/components/ui";
 import { useFixSearch } from "@/hooks/fix";
 import type { PhysicianForm } from "@/hooks/physicianForm";
-import { formatPoint } from "./ContactCard";
+import { formatPoint } from "@/i18n";
 
 interface LocationFieldProps {
   form: PhysicianForm;

@@ -5,7 +5,7 @@ import X from "lucide-react-native/icons/x";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { PhysicianPicker } from "@/components/physicians/PhysicianPicker";
-import { Button, EmptyState, IconButton, Inline, Pill, ReorderList, Row, toggled } from "@/components/ui";
+import { Button, EmptyState, IconButton, ReorderList, Row, toggled } from "@/components/ui";
 import { statusLook } from "@/components/visit/presentation";
 import { usePhysiciansById } from "@/hooks/physiciansById";
 
@@ -23,6 +23,8 @@ export function StopEditor({ repId, stops, physicianIds, onChange }: StopEditorP
   const physicians = usePhysiciansById(physicianIds);
   const nameOf = (id: string): string => physicians[id]?.name ?? t("common.loading");
   const statusOf = (id: string): StopStatus => stops.find((stop) => stop.physicianId === id)?.status ?? "planned";
+  const detailOf = (id: string): string =>
+    [statusOf(id) !== "planned" && statusLook(statusOf(id)).label, physicians[id]?.address].filter(Boolean).join(" · ");
   const close = (): void => setPicking(false);
   return (
     <>
@@ -35,21 +37,15 @@ export function StopEditor({ repId, stops, physicianIds, onChange }: StopEditorP
         labelOf={nameOf}
         toneOf={(id) => statusLook(statusOf(id)).tone}
         onReorder={onChange}
-        renderItem={(id) => (
-          <>
-            <Row bare title={nameOf(id)} detail={physicians[id]?.address} />
-            <Inline spread>
-              <Pill {...statusLook(statusOf(id))} />
-              {statusOf(id) === "planned" && (
-                <IconButton
-                  variant="plain"
-                  icon={X}
-                  label={t("planning.remove", { name: nameOf(id) })}
-                  onPress={() => onChange(toggled(physicianIds, id))}
-                />
-              )}
-            </Inline>
-          </>
+        renderItem={(id) => <Row bare title={nameOf(id)} detail={detailOf(id)} detailLines={2} />}
+        renderAction={(id) => (
+          <IconButton
+            variant="plain"
+            icon={X}
+            label={t("planning.remove", { name: nameOf(id) })}
+            disabled={statusOf(id) !== "planned"}
+            onPress={() => onChange(toggled(physicianIds, id))}
+          />
         )}
       />
       <Button variant="soft" icon={Plus} label={t("planning.addStops")} onPress={() => setPicking(true)} />

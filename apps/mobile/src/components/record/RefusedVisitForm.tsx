@@ -1,4 +1,4 @@
-import { amendRefusedVisit, type Reader, voidsSignature } from "@fieldvisit/device";
+import { amendRefusedVisit, physicianCard, voidsSignature } from "@fieldvisit/device";
 import { isVisitable } from "@fieldvisit/shared";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { type ReactNode, useState } from "react";
@@ -9,9 +9,6 @@ import { useDevice, useDeviceQuery } from "@/hooks/device";
 import { RefusedFrame, type RefusedOp } from "./RefusedFrame";
 import { SampleLinesEditor } from "./SampleLinesEditor";
 
-const physicianName = async (db: Reader, id: string): Promise<string | undefined> =>
-  (await db.get("physicians", id))?.name;
-
 /** The server refuses a visit for its physician or its samples, so those are what can be changed. */
 export function RefusedVisitForm({ op }: { op: RefusedOp<"visit"> }): ReactNode {
   const { t } = useTranslation();
@@ -20,7 +17,7 @@ export function RefusedVisitForm({ op }: { op: RefusedOp<"visit"> }): ReactNode 
   const [recorded] = useState({ physicianId: payload.physicianId, deliveries: payload.deliveries });
   const [amendment, setAmendment] = useState(recorded);
   const [picking, setPicking] = useState(false);
-  const name = useDeviceQuery(physicianName, amendment.physicianId).data;
+  const card = useDeviceQuery(physicianCard, amendment.physicianId).data;
   return (
     <RefusedFrame
       op={op}
@@ -31,7 +28,7 @@ export function RefusedVisitForm({ op }: { op: RefusedOp<"visit"> }): ReactNode 
         <PickerField
           label={t("correction.refused.physician")}
           icon={ChevronDown}
-          shown={name === null ? t("visitDetail.unknownPhysician") : (name ?? "")}
+          shown={card === null ? t("visitDetail.unknownPhysician") : (card?.physician.name ?? "")}
           onPress={() => setPicking(true)}
         />
       </Card>

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Card, Hero, Inline, KeyValue, Pill } from "@/components/ui";
 import { outcomeLook, statusLook } from "@/components/visit/presentation";
 import { useMe } from "@/hooks/device";
-import { formatDay, formatDistance, formatDuration, formatTime } from "@/i18n";
+import { formatDay, formatDistance, formatDuration, formatPoint, formatTime } from "@/i18n";
 
 /** Who was visited, by whom, when and from where. */
 export function VisitHeading({ visit, names: { physician, rep } }: { visit: Visit; names: VisitNames }): ReactNode {
@@ -19,7 +19,7 @@ export function VisitHeading({ visit, names: { physician, rep } }: { visit: Visi
     [t("duration"), endedAt && formatDuration(Date.parse(endedAt) - Date.parse(startedAt))],
     [t("distance"), distanceFromPhysicianM !== null && formatDistance(distanceFromPhysicianM)],
     [t("accuracy"), accuracyM !== null && t("within", { distance: formatDistance(accuracyM) })],
-    [t("position"), startLat !== null && startLng !== null && `${startLat.toFixed(5)}, ${startLng.toFixed(5)}`],
+    [t("position"), startLat !== null && startLng !== null && formatPoint({ lat: startLat, lng: startLng })],
   ] as const;
   return (
     <Hero

@@ -13,10 +13,12 @@ interface LotRowProps {
   onPress?: () => void;
   /** Makes the row a radio, which an expired or empty lot disables, with the reason. */
   checked?: boolean;
+  /** In a list, where the product is what the eye looks for. */
+  compact?: boolean;
 }
 
 /** A lot, with its number and expiry large enough to check against the box. It has no card: put it in a divided one. */
-export function LotRow({ lot, day, onPress, checked }: LotRowProps): ReactNode {
+export function LotRow({ lot, day, onPress, checked, compact }: LotRowProps): ReactNode {
   const { t } = useTranslation();
   const flexBasis = useTextLength(130);
   const isRadio = checked !== undefined;
@@ -43,16 +45,16 @@ export function LotRow({ lot, day, onPress, checked }: LotRowProps): ReactNode {
       )}
       <Inline spread style={styles.body}>
         <View style={[styles.texts, { flexBasis }]}>
-          <Text variant="title" muted={disabled}>
+          <Text variant={compact ? "label" : "title"} muted={disabled}>
             {number}
           </Text>
-          <Text variant="subtitle" muted>
+          <Text variant={compact ? "detail" : "subtitle"} muted>
             {expiry}
           </Text>
           {pill && <Pill {...pill} />}
         </View>
         <View style={styles.quantity}>
-          <Text variant="heading" muted={block !== null}>
+          <Text variant={compact ? "title" : "heading"} muted={block !== null}>
             {quantity}
           </Text>
           <Text variant="caption" muted>

@@ -30,7 +30,7 @@ export function StockList({ repId, onPickLot }: StockListProps): ReactNode {
         pill={{ label: t("inventory.units", { count: units, units: formatNumber(units) }) }}
       />
       {lots.map((lot) => (
-        <LotRow key={lot.id} lot={lot} day={day} onPress={onPickLot && (() => onPickLot(lot))} />
+        <LotRow compact key={lot.id} lot={lot} day={day} onPress={onPickLot && (() => onPickLot(lot))} />
       ))}
     </Card>
   );

@@ -14,7 +14,8 @@ const isDay = (typed: string): boolean => field.day.safeParse(typed).success;
 export function useTeamFilters(): { filter: Period & { repId?: string }; fields: ReactNode } {
   const { t } = useTranslation();
   const today = useToday();
-  const half = [styles.half, { flexBasis: useTextLength(150) }];
+  const half = [styles.half, { flexBasis: useTextLength(136) }];
+  const date = [styles.half, { flexBasis: useTextLength(150) }];
   const [name, setName] = useState<PeriodName | "custom">("month");
   const [typed, setTyped] = useState(() => periodAround("month", today));
   const [repId, setRepId] = useState<string>();
@@ -37,10 +38,10 @@ export function useTeamFilters(): { filter: Period & { repId?: string }; fields:
       </View>
       {name === "custom" && (
         <Inline style={styles.whole}>
-          <View style={half}>
+          <View style={date}>
             <DateField label={t("reports.from")} value={typed.from} onChange={(from) => setTyped({ ...typed, from })} />
           </View>
-          <View style={half}>
+          <View style={date}>
             <DateField label={t("reports.to")} value={typed.to} onChange={(to) => setTyped({ ...typed, to })} />
           </View>
         </Inline>

@@ -21,6 +21,8 @@ interface ReorderListProps<Item> {
   toneOf?: (item: Item) => Tone;
   /** What stands between the number and the buttons: a `<Row bare>` with no icon. */
   renderItem: (item: Item) => ReactNode;
+  /** An icon button after the arrows. */
+  renderAction?: (item: Item) => ReactNode;
   onReorder: (items: Item[]) => void;
 }
 
@@ -44,6 +46,7 @@ export function ReorderList<Item>({
   labelOf,
   toneOf,
   renderItem,
+  renderAction,
   onReorder,
 }: ReorderListProps<Item>): ReactNode {
   const { t } = useTranslation();
@@ -103,6 +106,7 @@ export function ReorderList<Item>({
               disabled={index === items.length - 1}
               onPress={() => move(item, index + 1)}
             />
+            {renderAction?.(item)}
           </View>
         </MovableCard>
       ))}

@@ -1,4 +1,5 @@
 import { unitsIn, type Visit } from "@fieldvisit/shared";
+import Flag from "lucide-react-native/icons/flag";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { type PillProps, Row } from "@/components/ui";
@@ -34,6 +35,7 @@ export function VisitRow({ visit, title, repName, unsent, bare }: VisitRowProps)
   return (
     <Row
       {...{ icon, tone, bare }}
+      {...(visit.flags.length > 0 && { icon: Flag, tone: "warning" })}
       title={title ?? when}
       detail={facts.filter(Boolean).join(" · ")}
       detailLines={3}

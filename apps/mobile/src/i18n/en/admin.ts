@@ -69,7 +69,6 @@ export const admin = {
     allocate: "Allocate stock",
     adjust: "Adjust stock",
     pickLot: "Choose a lot to adjust it",
-    noRepsHint: "Add one under Users, then allocate stock to them.",
     product: "Product",
     lot: "Lot number",
     expiry: "Expiry",

@@ -38,7 +38,6 @@ export const erp = {
   ignoredRows_one: "Row {{rows}} is a total, a footer or a repeated header, and is left out.",
   ignoredRows_other: "Rows {{rows}} are totals, footers or repeated headers, and are left out.",
   questions: "How to read this file",
-  choose: "Choose",
   sheet: "Sheet",
   dateOrder: { label: "03/04/2027 means", dmy: "3 April 2027", mdy: "4 March 2027" },
   decimalMark: { label: "Numbers are written like", point: "1,234.56", comma: "1.234,56" },

@@ -1,6 +1,6 @@
 /** Units, and date-fns patterns. */
 export const format = {
-  day: { short: "d MMM", medium: "d MMM yyyy", weekday: "EEE d MMM", long: "EEEE d MMMM", month: "MMMM yyyy" },
+  day: { short: "d MMM", medium: "d MMM yyyy", weekday: "EEE d MMM", long: "EEEE d MMMM" },
   time: "HH:mm",
   dateTime: "d MMM yyyy, HH:mm",
   period: "{{from}} – {{to}}",

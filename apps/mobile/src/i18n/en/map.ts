@@ -26,8 +26,6 @@ export const map = {
   },
   team: {
     label: "Map of the team's last positions",
-    none: "No representatives yet",
-    noneHint: "An administrator adds them under Users, and chooses their supervisor.",
     lastFix: "Last fix {{time}} · {{ago}}",
     noFix: "No position shared yet",
     unknown: "Position not loaded",

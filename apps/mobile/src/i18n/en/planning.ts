@@ -6,7 +6,6 @@ export const planning = {
   stops_other: "{{count}} stops",
   done: "{{done}}/{{count}} done",
   noRoute: "No route. Tap to plan one",
-  noRepsHint: "An administrator adds representatives, and assigns them to a supervisor, under Users.",
   noStops: "No stops yet",
   noStopsHint: "Add physicians in the order in which they should be visited.",
   addStops: "Add physicians",

@@ -34,7 +34,12 @@ function ObjectiveForm({ objective }: { objective?: Objective }): ReactNode {
       }
     >
       <Card>
-        <FormSelect control={control} name="repId" label={t("account.roles.rep")} options={useRepOptions()} />
+        <FormSelect
+          control={control}
+          name="repId"
+          label={t("account.roles.rep")}
+          options={useRepOptions(objective?.repId)}
+        />
         <FormChips control={control} name="metric" label={t("admin.objectives.metric")} options={metrics} />
         <FormNumber control={control} name="target" label={t("admin.objectives.target")} />
         <FormDate control={control} name="periodStart" label={t("admin.firstDay")} />

@@ -1,13 +1,13 @@
 import { knownUsers, unitsByRep } from "@fieldvisit/device";
 import PackagePlus from "lucide-react-native/icons/package-plus";
-import Users from "lucide-react-native/icons/users";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { NoMatches } from "@/components/admin/NoMatches";
 import { RefusedBanner } from "@/components/sync/RefusedBanner";
 import { ConnectionBadge } from "@/components/sync/ConnectionBadge";
+import { NoReps } from "@/components/team/NoReps";
 import { useRepSearch } from "@/components/team/RepSearch";
-import { Button, EmptyState, List, QueryView, Row, Screen } from "@/components/ui";
+import { Button, List, QueryView, Row, Screen } from "@/components/ui";
 import { useDeviceQuery } from "@/hooks/device";
 import { formatNumber } from "@/i18n";
 import { initialsOf } from "@/lib/initials";
@@ -37,11 +37,7 @@ export function StockScreen(): ReactNode {
       }
     >
       <RefusedBanner entity="stockMovement" />
-      <QueryView
-        inset
-        query={{ data: holders, error: users.error, refetch: users.refetch }}
-        empty={<EmptyState icon={Users} title={t("reports.noReps")} message={t("admin.stock.noRepsHint")} />}
-      >
+      <QueryView inset query={{ data: holders, error: users.error, refetch: users.refetch }} empty={<NoReps />}>
         {(reps) => (
           <List
             data={reps.filter(search.matches)}

@@ -2,15 +2,15 @@ import { physicianCard } from "@fieldvisit/device";
 import { isVisitable } from "@fieldvisit/shared";
 import Pencil from "lucide-react-native/icons/pencil";
 import Play from "lucide-react-native/icons/play";
+import UserX from "lucide-react-native/icons/user-x";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ContactCard } from "@/components/physicians/ContactCard";
-import { PhysicianGone } from "@/components/physicians/PhysicianGone";
 import { PhysicianHistory } from "@/components/physicians/PhysicianHistory";
 import { physicianStatusPill } from "@/components/physicians/PhysicianRow";
 import { ReviewNotice } from "@/components/physicians/ReviewNotice";
 import { useUnsentPill } from "@/components/sync/recordState";
-import { Button, Hero, IconButton, Inline, Pill, QueryView, Screen, Section } from "@/components/ui";
+import { Button, EmptyState, Hero, IconButton, Inline, Pill, QueryView, Screen, Section } from "@/components/ui";
 import { useDeviceQuery, useMe } from "@/hooks/device";
 import type { ScreenProps } from "@/navigation/routes";
 
@@ -47,7 +47,10 @@ export function PhysicianScreen({ navigation, route }: ScreenProps<"Physician">)
         )
       }
     >
-      <QueryView query={card} empty={<PhysicianGone />}>
+      <QueryView
+        query={card}
+        empty={<EmptyState icon={UserX} title={t("physicians.gone")} message={t("physicians.goneHint")} />}
+      >
         {({ physician, successor }) => (
           <>
             <Hero overline={physician.specialty} title={physician.name} subtitle={physician.institution}>

@@ -6,6 +6,7 @@ import { DashboardCharts } from "@/components/dashboard/DashboardCharts";
 import { DashboardHero } from "@/components/dashboard/DashboardHero";
 import { RepProgress } from "@/components/dashboard/RepProgress";
 import { SyncButton } from "@/components/sync/SyncButton";
+import { NoReps } from "@/components/team/NoReps";
 import { useTeamFilters } from "@/components/team/TeamFilters";
 import { QueryView, Screen, Section } from "@/components/ui";
 import { useServerQuery } from "@/hooks/server";
@@ -20,20 +21,24 @@ export function DashboardScreen(): ReactNode {
     <Screen title={t("sections.Dashboard")} actions={<SyncButton />}>
       {fields}
       <QueryView query={query}>
-        {(dashboard) => (
-          <>
-            <DashboardHero
-              period={query.isPlaceholderData ? t("common.loading") : formatPeriod(filter.from, filter.to)}
-              reps={dashboard.reps}
-            />
-            <DashboardCharts {...dashboard} />
-            {dashboard.reps.length > 0 && (
-              <Section title={t("reports.objectivesAndSchedules")}>
-                <ShowMore items={dashboard.reps}>{(rep) => <RepProgress key={rep.repId} rep={rep} />}</ShowMore>
-              </Section>
-            )}
-          </>
-        )}
+        {(dashboard) =>
+          dashboard.reps.length + dashboard.sales.length === 0 ? (
+            <NoReps />
+          ) : (
+            <>
+              <DashboardHero
+                period={query.isPlaceholderData ? t("common.loading") : formatPeriod(filter.from, filter.to)}
+                reps={dashboard.reps}
+              />
+              <DashboardCharts {...dashboard} />
+              {dashboard.reps.length > 0 && (
+                <Section title={t("reports.objectivesAndSchedules")}>
+                  <ShowMore items={dashboard.reps}>{(rep) => <RepProgress key={rep.repId} rep={rep} />}</ShowMore>
+                </Section>
+              )}
+            </>
+          )
+        }
       </QueryView>
     </Screen>
   );

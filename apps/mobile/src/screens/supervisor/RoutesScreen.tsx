@@ -2,24 +2,14 @@ import { teamRoutes } from "@fieldvisit/device";
 import { field, HISTORY_DAYS, type Route, shiftDay } from "@fieldvisit/shared";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import Users from "lucide-react-native/icons/users";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { NoMatches } from "@/components/admin/NoMatches";
 import { useUnsentPill } from "@/components/sync/recordState";
+import { NoReps } from "@/components/team/NoReps";
 import { useRepSearch } from "@/components/team/RepSearch";
-import {
-  DateField,
-  EmptyState,
-  IconButton,
-  Inline,
-  List,
-  type PillProps,
-  QueryView,
-  Row,
-  Screen,
-} from "@/components/ui";
+import { DateField, IconButton, Inline, List, type PillProps, QueryView, Row, Screen } from "@/components/ui";
 import { useDeviceSearch } from "@/hooks/device";
 import { useToday } from "@/hooks/time";
 import { formatDay } from "@/i18n";
@@ -71,11 +61,7 @@ export function RoutesScreen(): ReactNode {
         </>
       }
     >
-      <QueryView
-        inset
-        query={query}
-        empty={<EmptyState icon={Users} title={t("reports.noReps")} message={t("planning.noRepsHint")} />}
-      >
+      <QueryView inset query={query} empty={<NoReps />}>
         {(team) => (
           <List
             data={team.filter(({ rep }) => search.matches(rep))}

@@ -1,13 +1,13 @@
 import { STALE_POSITION_MS } from "@fieldvisit/shared";
-import Users from "lucide-react-native/icons/users";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { NoMatches } from "@/components/admin/NoMatches";
 import { PinMap } from "@/components/map/PinMap";
 import { ConnectionBadge } from "@/components/sync/ConnectionBadge";
 import { memberPin, MemberRow } from "@/components/team/MemberRow";
+import { NoReps } from "@/components/team/NoReps";
 import { useRepSearch } from "@/components/team/RepSearch";
-import { Button, EmptyState, List, Notice, QueryView, Screen } from "@/components/ui";
+import { List, Notice, QueryView, Screen } from "@/components/ui";
 import { useTeamPositions } from "@/hooks/teamPositions";
 import { describeError } from "@/i18n";
 
@@ -30,7 +30,8 @@ export function TeamScreen(): ReactNode {
       action={{ label: t("common.retry"), onPress: () => void positions.refetch() }}
     />
   );
-  const showAll = focus && <Button variant="soft" label={t("map.team.showAll")} onPress={() => setFocus(undefined)} />;
+  const showAll = focus ? { label: t("map.team.showAll"), onPress: () => setFocus(undefined) } : undefined;
+
   return (
     <Screen
       spacious
@@ -40,15 +41,12 @@ export function TeamScreen(): ReactNode {
       actions={<ConnectionBadge />}
       toolbar={search.field}
     >
-      <QueryView
-        inset
-        query={team}
-        empty={<EmptyState icon={Users} title={t("map.team.none")} message={t("map.team.noneHint")} />}
-      >
+      <QueryView inset query={team} empty={<NoReps />}>
         {() => (
           <PinMap
             label={t("map.team.label")}
             focus={focus}
+            action={showAll}
             pins={found.flatMap((member) =>
               memberPin(member, now, member.rep.id === focus, () => setFocus(member.rep.id)),
             )}
@@ -57,14 +55,7 @@ export function TeamScreen(): ReactNode {
               data={found}
               ListEmptyComponent={NoMatches}
               keyExtractor={({ rep }) => rep.id}
-              ListHeaderComponent={
-                failure || showAll ? (
-                  <>
-                    {failure}
-                    {showAll}
-                  </>
-                ) : undefined
-              }
+              ListHeaderComponent={failure}
               renderItem={({ item }) => (
                 <MemberRow
                   member={item}
