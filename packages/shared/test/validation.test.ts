@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
-import { cleanText, describeIssue, type Entity, field, lotIdOf, payloadSchemas, routeIdOf } from "../src";
+import { describeIssue, type Entity, field, lotIdOf, payloadSchemas, routeIdOf } from "../src";
 import { afterStart, completed, id, line, START } from "./samples";
 
 function problem(entity: Entity, input: unknown) {
@@ -49,7 +49,7 @@ describe("payloads", () => {
   });
 
   it("cleans what a database cannot hold, and keeps whole emoji", () => {
-    expect(cleanText("a\0b\ud83dc 💊")).toBe("abc 💊");
+    expect(field.longText.parse("a\0b\ud83dc 💊")).toBe("abc 💊");
   });
 });
 
