@@ -1,4 +1,4 @@
-import { createHash, randomBytes, randomUUID } from "node:crypto";
+import { createHash, randomBytes, randomUUID, webcrypto } from "node:crypto";
 import { type Database, type Db, refreshTokens, settings, users } from "@fieldvisit/db";
 import { type Session, userRecord } from "@fieldvisit/shared";
 import { addDays } from "date-fns/addDays";
@@ -19,13 +19,18 @@ type Account = typeof users.$inferSelect;
 const claimsSchema = z.object({ sub: z.guid(), sid: z.guid(), exp: z.number() });
 const digest = (token: string): string => createHash("sha256").update(token).digest("base64url");
 const wrongCredentials = (): ApiError => new ApiError(401, "wrong_credentials", "E-mail or password incorrect");
-const secrets = new WeakMap<Database, string>();
+const secrets = new WeakMap<Database, webcrypto.CryptoKey>();
 
-async function tokenSecret(database: Database): Promise<string> {
-  const secret = secrets.get(database) ?? (await database.db.select().from(settings))[0]?.tokenSecret;
-  if (!secret) throw new Error("The settings row is missing");
-  secrets.set(database, secret);
-  return secret;
+/** Kept as a key, since importing the secret takes longer than checking a token with it. */
+async function tokenSecret(database: Database): Promise<webcrypto.CryptoKey> {
+  const known = secrets.get(database);
+  if (known) return known;
+  const [row] = await database.db.select().from(settings);
+  if (!row) throw new Error("The settings row is missing");
+  const hmac = { name: "HMAC", hash: "SHA-256" };
+  const key = await webcrypto.subtle.importKey("raw", Buffer.from(row.tokenSecret), hmac, false, ["sign", "verify"]);
+  secrets.set(database, key);
+  return key;
 }
 
 /** Whatever adds or ends a user's tokens holds their row, so that a token issued meanwhile cannot outlive its sign-in. */
