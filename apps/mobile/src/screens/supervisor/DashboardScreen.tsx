@@ -33,7 +33,9 @@ export function DashboardScreen(): ReactNode {
               <DashboardCharts {...dashboard} />
               {dashboard.reps.length > 0 && (
                 <Section title={t("reports.objectivesAndSchedules")}>
-                  <ShowMore items={dashboard.reps}>{(rep) => <RepProgress key={rep.repId} rep={rep} />}</ShowMore>
+                  <ShowMore first={3} items={dashboard.reps}>
+                    {(rep) => <RepProgress key={rep.repId} rep={rep} />}
+                  </ShowMore>
                 </Section>
               )}
             </>
