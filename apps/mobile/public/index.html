@@ -55,9 +55,21 @@
           content-visibility: hidden;
         }
       }
+      [data-pressable] {
+        touch-action: manipulation;
+        -webkit-user-select: none;
+        user-select: none;
+      }
+      [data-pressable][tabindex="0"] {
+        cursor: pointer;
+      }
+      [data-pressable][tabindex="0"]:active {
+        opacity: 0.8;
+      }
       @media (prefers-reduced-motion: no-preference) {
-        [role][tabindex="0"] {
-          transition: transform 120ms ease-out;
+        [data-pressable][tabindex="0"]:active {
+          opacity: 0.9;
+          transform: scale(0.98);
         }
       }
     </style>

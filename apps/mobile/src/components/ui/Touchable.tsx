@@ -1,40 +1,21 @@
 import type { ReactNode } from "react";
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
+import { StyleSheet } from "react-native";
 import { haptics } from "@/lib/haptics";
 import { layout } from "@/theme";
-import { spaceKeyProps } from "./spaceKey";
+import { PressArea, type PressAreaProps } from "./PressArea";
 
-interface TouchableProps extends Omit<PressableProps, "style" | "onPress" | "children"> {
+interface TouchableProps extends PressAreaProps {
   /** What a screen reader says. */
   label: string;
-  onPress: () => void;
-  style?: StyleProp<ViewStyle>;
-  children?: ReactNode;
 }
 
 /** The base of everything tappable: 44 points or more, a slight scale and a haptic. A button unless given a `role`. */
-export function Touchable({ label, role = "button", onPress, disabled, style, ...rest }: TouchableProps): ReactNode {
-  const pressedStyle = useReducedMotion() ? styles.dimmed : styles.scaled;
+export function Touchable({ label, role = "button", onPress, style, ...rest }: TouchableProps): ReactNode {
   const press = (): void => {
     haptics.tap();
     onPress();
   };
-  return (
-    <Pressable
-      role={role}
-      aria-label={label}
-      disabled={disabled}
-      onPress={press}
-      style={({ pressed }) => [styles.target, style, pressed && pressedStyle]}
-      {...(role !== "button" && !disabled && spaceKeyProps(press))}
-      {...rest}
-    />
-  );
+  return <PressArea {...rest} role={role} aria-label={label} onPress={press} style={[styles.target, style]} />;
 }
 
-const styles = StyleSheet.create({
-  target: { minHeight: layout.target, minWidth: layout.target },
-  dimmed: { opacity: 0.8 },
-  scaled: { opacity: 0.9, transform: [{ scale: 0.98 }] },
-});
+const styles = StyleSheet.create({ target: { minHeight: layout.target, minWidth: layout.target } });
