@@ -1,14 +1,13 @@
 import { namedLots } from "@fieldvisit/device";
-import { type Delivery, type Receipt, SIGNATURE_BOX, unitsIn } from "@fieldvisit/shared";
+import { type Delivery, type Receipt, unitsIn } from "@fieldvisit/shared";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import Svg, { Path } from "react-native-svg";
 import { Card, KeyValue, Stack, Text } from "@/components/ui";
 import { useDeviceQuery } from "@/hooks/device";
 import { formatDateTime, formatDay, formatNumber } from "@/i18n";
-import { useTheme } from "@/theme";
 import { DeliveryLine } from "./DeliveryLine";
+import { SIGNATURE_ASPECT, SignatureInk } from "./SignatureInk";
 
 interface ReceiptCardProps {
   physicianName: string;
@@ -21,7 +20,6 @@ interface ReceiptCardProps {
 
 function Signature({ signerName, signedAt, path }: Receipt): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   return (
     <Stack gap="xs">
       <View
@@ -30,16 +28,7 @@ function Signature({ signerName, signedAt, path }: Receipt): ReactNode {
         aria-label={t("visitRecord.receipt.signature", { name: signerName })}
         style={styles.box}
       >
-        <Svg width="100%" height="100%" viewBox={`0 0 ${SIGNATURE_BOX.width} ${SIGNATURE_BOX.height}`}>
-          <Path
-            d={path}
-            fill="none"
-            stroke={colors.text}
-            strokeWidth={4}
-            strokeLinecap="round"
-            strokeLinejoin="round"
-          />
-        </Svg>
+        <SignatureInk path={path} />
       </View>
       <Text variant="detail" muted centered>
         {t("visitRecord.receipt.signed", { name: signerName, time: formatDateTime(signedAt) })}
@@ -74,5 +63,5 @@ export function ReceiptCard({ physicianName, day, deliveries, receipt }: Receipt
 }
 
 const styles = StyleSheet.create({
-  box: { width: "100%", maxWidth: 320, alignSelf: "center", aspectRatio: SIGNATURE_BOX.width / SIGNATURE_BOX.height },
+  box: { width: "100%", maxWidth: 320, alignSelf: "center", aspectRatio: SIGNATURE_ASPECT },
 });

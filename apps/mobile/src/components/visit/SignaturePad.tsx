@@ -1,11 +1,12 @@
 import { SIGNATURE_BOX } from "@fieldvisit/shared";
 import { type Dispatch, type ReactNode, type SetStateAction, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import Svg, { Path } from "react-native-svg";
 import { Text } from "@/components/ui";
-import { makeStyles, radius, space, useTheme } from "@/theme";
+import { keepStrokes } from "@/lib/keepStrokes";
+import { makeStyles, radius, space } from "@/theme";
+import { SIGNATURE_ASPECT, SignatureInk } from "./SignatureInk";
 
 interface SignaturePadProps {
   /** An SVG path in `SIGNATURE_BOX`. */
@@ -17,7 +18,6 @@ const within = (value: number, max: number): number => Math.round(Math.min(max, 
 
 export function SignaturePad({ path, onChange }: SignaturePadProps): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const styles = useStyles();
   const [width, setWidth] = useState<number>(SIGNATURE_BOX.width);
 
@@ -37,6 +37,7 @@ export function SignaturePad({ path, onChange }: SignaturePadProps): ReactNode {
   return (
     <GestureDetector gesture={pen}>
       <View
+        ref={keepStrokes}
         accessible
         role="img"
         aria-label={t("visit.signature.pad")}
@@ -49,21 +50,7 @@ export function SignaturePad({ path, onChange }: SignaturePadProps): ReactNode {
             {t("visit.signature.signHere")}
           </Text>
         </View>
-        <Svg
-          width="100%"
-          height="100%"
-          viewBox={`0 0 ${SIGNATURE_BOX.width} ${SIGNATURE_BOX.height}`}
-          style={StyleSheet.absoluteFill}
-        >
-          <Path
-            d={path}
-            fill="none"
-            stroke={colors.text}
-            strokeWidth={4}
-            strokeLinecap="round"
-            strokeLinejoin="round"
-          />
-        </Svg>
+        <SignatureInk path={path} />
       </View>
     </GestureDetector>
   );
@@ -71,7 +58,7 @@ export function SignaturePad({ path, onChange }: SignaturePadProps): ReactNode {
 
 const useStyles = makeStyles(({ colors }) => ({
   pad: {
-    aspectRatio: SIGNATURE_BOX.width / SIGNATURE_BOX.height,
+    aspectRatio: SIGNATURE_ASPECT,
     justifyContent: "flex-end",
     borderRadius: radius.card,
     borderWidth: 1,
