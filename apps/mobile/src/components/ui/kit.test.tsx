@@ -5,7 +5,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
-import { Platform } from "react-native";
+import { DeviceEventEmitter, KeyboardAvoidingView, Platform, ScrollView, TextInput } from "react-native";
 import { z } from "zod";
 import {
   Button,
@@ -18,6 +18,7 @@ import {
   Screen,
   SelectField,
   Sheet,
+  TextField,
   useLeaveGuard,
 } from "@/components/ui";
 
@@ -147,4 +148,31 @@ test("a changed form is left only once that is confirmed", async () => {
   press("Back");
   await act(async () => press("Discard"));
   expect(navigation.getCurrentRoute().name).toBe("Home");
+});
+
+test("the keyboard lifts a screen's main action, and the focused field is scrolled clear of it", async () => {
+  show(
+    <Screen testID="screen" footer={<Button label="Save" onPress={jest.fn()} />}>
+      <Controlled as={TextField} label="Note" initial="" />
+    </Screen>,
+  );
+  const layout = { x: 0, y: 0, width: 375, height: 667 };
+  const frame = screen.UNSAFE_getByType(KeyboardAvoidingView).children[0];
+  await act(async () => frame.props.onLayout({ persist: jest.fn(), nativeEvent: { layout } }));
+  // Jest lays nothing out. These are a field from 500 to 600, in a scroll view of which 220 is left.
+  const scroll = screen.UNSAFE_getByType(ScrollView).instance;
+  scroll.getNativeScrollRef = () => ({ measure: (answer) => answer(0, 0, 375, 220) });
+  const field = { measureLayout: (_viewport, answer) => answer(0, 500, 375, 100) };
+  const focused = jest.spyOn(TextInput.State, "currentlyFocusedInput").mockReturnValue(field);
+
+  const keyboard = { duration: 0, endCoordinates: { screenX: 0, screenY: 367, width: 375, height: 300 } };
+  await act(async () =>
+    ["keyboardWillShow", "keyboardDidShow"].forEach((name) => DeviceEventEmitter.emit(name, keyboard)),
+  );
+  focused.mockRestore();
+
+  expect(screen.getByTestId("screen")).toHaveStyle({ paddingBottom: 300 });
+  const [{ y }] = scroll.scrollTo.mock.lastCall;
+  expect(y).toBeLessThanOrEqual(500);
+  expect(y + 220).toBeGreaterThanOrEqual(600);
 });
