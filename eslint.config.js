@@ -40,7 +40,8 @@ export default defineConfig(
     ignores: tests,
     plugins: { "react-hooks": reactHooks, i18next },
     rules: {
-      "react-hooks/rules-of-hooks": "error",
+      // React Compiler remembers what components compute, which is safe only under these rules.
+      ...reactHooks.configs.flat.recommended.rules,
       "react-hooks/exhaustive-deps": "error",
       "i18next/no-literal-string": "error",
       "no-restricted-syntax": [

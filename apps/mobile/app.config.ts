@@ -53,6 +53,7 @@ const config: ExpoConfig = {
   platforms: ["ios", "android", "web"],
   userInterfaceStyle: "automatic",
   updates: { enabled: false },
+  experiments: { reactCompiler: true },
   ios: {
     bundleIdentifier: appId,
     buildNumber: "1",

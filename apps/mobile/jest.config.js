@@ -7,6 +7,13 @@ const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ["<rootDir>/{src,test}/**/*.test.{ts,tsx}"],
   resolver: "react-native-worklets/jest/resolver.js",
+  // The app's own code goes through React Compiler, as in its builds.
+  transform: {
+    "/apps/mobile/src/.+\\.tsx?$": [
+      "babel-jest",
+      { caller: { name: "metro", bundler: "jest", platform, supportsReactCompiler: true } },
+    ],
+  },
   setupFiles: ["react-native-gesture-handler/jestSetup.js"],
   setupFilesAfterEnv: ["<rootDir>/test/setup.js"],
   moduleNameMapper: {

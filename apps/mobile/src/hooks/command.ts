@@ -28,9 +28,8 @@ export function useCommand<Args extends unknown[]>(
       const error = describeError(thrown);
       setState({ busy: false, error });
       if (toastErrors) toast(error, "danger");
-    } finally {
-      running.current = false;
     }
+    running.current = false;
   }
 
   return { run: (...args) => void run(...args), busy: state.busy, error: state.error };

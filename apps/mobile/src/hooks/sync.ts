@@ -11,6 +11,13 @@ export function useSyncStatus<Part>(select: (status: SyncStatus) => Part): Part 
 }
 
 export const useIsOnline = (): boolean => useSyncStatus((status) => status.online);
+
+/** The day on which expiry is judged. It follows the server's clock, which each sync brings. */
+export function useStockDay(localDate: string): string {
+  const device = useDevice();
+  return useSyncStatus(() => device.stockDay(localDate));
+}
+
 export const usePendingCount = (): number => useDeviceQuery(pendingCount).data ?? 0;
 
 /** Starts the sync loop and its socket, and wakes the loop on a new connection or a return to the foreground. */

@@ -29,7 +29,7 @@ export function formatDateTime(moment: Moment): string {
 }
 
 /** "just now" or "20 minutes ago" */
-export function formatAgo(moment: Moment, now: Moment = Date.now()): string {
+export function formatAgo(moment: Moment, now: Moment): string {
   const [then, current] = [toDate(moment), toDate(now)];
   if (current.getTime() - then.getTime() < MINUTE_MS) return i18n.t("format.justNow");
   return formatDistanceStrict(then, current, { addSuffix: true, roundingMethod: "floor" });

@@ -46,6 +46,28 @@ const viewportOf = ({ latitude, longitude, latitudeDelta, longitudeDelta }: Regi
   latitude + latitudeDelta / 2,
 ];
 
+interface PinMarkersProps {
+  canvas: CanvasProps;
+  region: Region;
+  onCloseIn: (places: Point[]) => void;
+}
+
+function PinMarkers({ canvas, region, onCloseIn }: PinMarkersProps): ReactNode {
+  return pinsToDraw(canvas, viewportOf(region), onCloseIn).map((pin) => (
+    <Marker
+      // Android draws a marker's view into a bitmap, so a new look needs a new marker.
+      key={[pin.id, pin.text, pin.tone, pin.caption].join()}
+      coordinate={latLng(pin.point)}
+      anchor={CENTRE}
+      zIndex={pin.raised ? 2 : 1}
+      accessibilityLabel={pin.label}
+      onPress={pin.onPress}
+    >
+      <PinFace {...pin} />
+    </Marker>
+  ));
+}
+
 export function MapCanvas(props: CanvasProps): ReactNode {
   const { label, pins, joined, position, tileUrl, online, onBlank } = props;
   const { t } = useTranslation();
@@ -100,19 +122,7 @@ export function MapCanvas(props: CanvasProps): ReactNode {
           <PositionDot />
         </Marker>
       )}
-      {pinsToDraw(props, viewportOf(region), show).map((pin) => (
-        <Marker
-          // Android draws a marker's view into a bitmap, so a new look needs a new marker.
-          key={[pin.id, pin.text, pin.tone, pin.caption].join()}
-          coordinate={latLng(pin.point)}
-          anchor={CENTRE}
-          zIndex={pin.raised ? 2 : 1}
-          accessibilityLabel={pin.label}
-          onPress={pin.onPress}
-        >
-          <PinFace {...pin} />
-        </Marker>
-      ))}
+      <PinMarkers canvas={props} region={region} onCloseIn={show} />
     </MapView>
   );
 }

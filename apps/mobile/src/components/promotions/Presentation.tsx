@@ -2,11 +2,11 @@ import type { PromotionWithProducts } from "@fieldvisit/device";
 import Images from "lucide-react-native/icons/images";
 import Info from "lucide-react-native/icons/info";
 import X from "lucide-react-native/icons/x";
-import { type ReactNode, useDeferredValue, useState } from "react";
+import { type ReactNode, use, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
-import { IconButton, Inline, Pill, Text } from "@/components/ui";
+import { IconButton, Inline, Pill, ScreenArrived, Text } from "@/components/ui";
 import { useMaterialCopy } from "@/hooks/materials";
 import { layout, makeStyles, space } from "@/theme";
 import { useMaterialPill } from "./materialPill";
@@ -25,8 +25,7 @@ export function Presentation({ promotion, onClose }: PresentationProps): ReactNo
   const copy = useMaterialCopy(promotion.materialUrl);
   const pill = useMaterialPill(promotion.materialUrl);
   const [askedForTitle, setAskedForTitle] = useState(false);
-  // The bar answers the tap; the pages, with their gestures, mount after it.
-  const settled = useDeferredValue(true, false);
+  const arrived = use(ScreenArrived);
   const hasPages = !!copy?.files.length;
   const showsPages = hasPages && !askedForTitle;
   return (
@@ -50,10 +49,10 @@ export function Presentation({ promotion, onClose }: PresentationProps): ReactNo
         )}
       </View>
       {showsPages ? (
-        settled && <PageViewer title={promotion.title} copy={copy} />
+        arrived && <PageViewer title={promotion.title} copy={copy} />
       ) : (
         <ScrollView tabIndex={0} contentContainerStyle={styles.column}>
-          {settled && copy !== undefined && <TitlePage promotion={promotion} copy={copy} />}
+          {arrived && copy !== undefined && <TitlePage promotion={promotion} copy={copy} />}
         </ScrollView>
       )}
     </SafeAreaView>

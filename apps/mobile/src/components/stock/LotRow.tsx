@@ -8,7 +8,7 @@ import { space, useTextLength } from "@/theme";
 
 interface LotRowProps {
   lot: Pick<StockLot, "lot" | "expiry" | "qtyOnHand">;
-  /** The day on which expiry is judged: `device.stockDay(...)`. */
+  /** The day on which expiry is judged: `useStockDay(...)`. */
   day: string;
   onPress?: () => void;
   /** Makes the row a radio, which an expired or empty lot disables, with the reason. */

@@ -4,7 +4,8 @@ import PillIcon from "lucide-react-native/icons/pill";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Card, EmptyState, List, QueryView, Row } from "@/components/ui";
-import { useDevice, useDeviceQuery } from "@/hooks/device";
+import { useDeviceQuery } from "@/hooks/device";
+import { useStockDay } from "@/hooks/sync";
 import { useToday } from "@/hooks/time";
 import { formatNumber } from "@/i18n";
 import { LotRow } from "./LotRow";
@@ -18,7 +19,7 @@ interface StockListProps {
 /** A representative's stock by product and lot. It fills a `<Screen scroll={false}>`. */
 export function StockList({ repId, onPickLot }: StockListProps): ReactNode {
   const { t } = useTranslation();
-  const day = useDevice().stockDay(useToday());
+  const day = useStockDay(useToday());
   const query = useDeviceQuery(stockByProduct, repId, day);
   const card = ({ product, units, lots }: ProductStock): ReactNode => (
     <Card divided>

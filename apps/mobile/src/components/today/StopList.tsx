@@ -1,6 +1,6 @@
 import type { DayPlan, DayStop } from "@fieldvisit/device";
 import Route from "lucide-react-native/icons/route";
-import { type ReactElement, type ReactNode, useMemo } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Card, EmptyState, List, Section } from "@/components/ui";
@@ -19,12 +19,10 @@ type Item = "noRoute" | "unplanned" | { stop: DayStop; order: number | undefined
 /** The route's stops in order, then the day's unplanned visits. */
 export function StopList({ plan, isToday, header, footer }: StopListProps): ReactNode {
   const { t } = useTranslation();
-  const items = useMemo(() => {
-    const route: Item[] = plan.stops.map((stop, index) => ({ stop, order: index + 1 }));
-    const unplanned: Item[] = plan.unplanned.map((stop) => ({ stop, order: undefined }));
-    if (route.length === 0) route.push("noRoute");
-    return unplanned.length > 0 ? [...route, "unplanned" as const, ...unplanned] : route;
-  }, [plan]);
+  const planned = plan.stops.map((stop, index): Item => ({ stop, order: index + 1 }));
+  const unplanned = plan.unplanned.map((stop): Item => ({ stop, order: undefined }));
+  const route: Item[] = planned.length > 0 ? planned : ["noRoute"];
+  const items: Item[] = unplanned.length > 0 ? [...route, "unplanned", ...unplanned] : route;
 
   const row = ({ item }: { item: Item }): ReactElement => {
     if (item === "unplanned") return <Section title={t("today.unplanned")} />;

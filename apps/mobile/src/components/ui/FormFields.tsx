@@ -24,11 +24,14 @@ export function FormText<Values extends FieldValues, Output>({
   name,
   ...props
 }: Bound<TextFieldProps, Values, Output>): ReactNode {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   return (
     <TextField
       {...props}
-      ref={field.ref}
+      ref={ref}
       value={field.value ?? ""}
       onChange={field.onChange}
       onBlur={field.onBlur}
@@ -54,7 +57,10 @@ export function FormNumber<Values extends FieldValues, Output>({
   ...props
 }: Bound<TextFieldProps & { decimal?: boolean; signed?: boolean }, Values, Output>): ReactNode {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const [typed, setTyped] = useState("");
   const value: number | null = field.value ?? null;
   const unreadable =
@@ -63,7 +69,7 @@ export function FormNumber<Values extends FieldValues, Output>({
     <TextField
       keyboardType={signed ? "numbers-and-punctuation" : decimal ? "decimal-pad" : "number-pad"}
       {...props}
-      ref={field.ref}
+      ref={ref}
       // The text stays as typed unless the form has set another number.
       value={Object.is(readNumber(typed, decimal), value) ? typed : String(value ?? "")}
       onChange={(text) => {

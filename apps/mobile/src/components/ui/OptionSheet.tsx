@@ -1,5 +1,5 @@
 import { fold, searchWords } from "@fieldvisit/shared";
-import { useDeferredValue, useMemo, useState, type ReactNode } from "react";
+import { startTransition, useDeferredValue, useOptimistic, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { space } from "@/theme";
@@ -11,52 +11,60 @@ import { Stack } from "./Stack";
 import { Text } from "./Text";
 import { SearchField } from "./TextField";
 
-interface OptionSheetProps<Value extends string> {
+interface OptionSheetProps<Choice extends Option> {
   title: string;
-  options: readonly Option<Value>[];
-  chosen: readonly Value[];
+  options: readonly Choice[];
+  chosen: readonly Choice["value"][];
   multiple?: boolean;
   footer?: ReactNode;
-  onPick: (value: Value) => void;
+  /** Draws an option in place of the usual row. */
+  renderOption?: (option: Choice, state: { checked: boolean; onPress: () => void }) => ReactNode;
+  onPick: (value: Choice["value"]) => void;
   onClose: () => void;
 }
 
 const SHORT_LIST = 8;
 
-function useMatches<Value extends string>(options: readonly Option<Value>[], search: string): readonly Option<Value>[] {
-  const searching = search.trim() !== "";
-  const texts = useMemo(
-    () => (searching ? options.map(({ label, detail = "" }) => fold(`${label} ${detail}`)) : null),
-    [options, searching],
-  );
-  return useMemo(() => {
-    const words = searchWords(search);
-    return texts ? options.filter((_, index) => words.every((word) => texts[index]?.includes(word))) : options;
-  }, [options, texts, search]);
+function matching<Choice extends Option>(options: readonly Choice[], search: string): readonly Choice[] {
+  const words = searchWords(search);
+  if (words.length === 0) return options;
+  return options.filter(({ label, detail = "" }) => {
+    const text = fold(`${label} ${detail}`);
+    return words.every((word) => text.includes(word));
+  });
 }
 
 /** A sheet of options, open for as long as it is rendered. A long list is recycled, and searched whatever the case or accents. */
-export function OptionSheet<Value extends string>({
+export function OptionSheet<Choice extends Option>({
   options,
   chosen,
   multiple,
+  renderOption,
   onPick,
   ...sheet
-}: OptionSheetProps<Value>): ReactNode {
+}: OptionSheetProps<Choice>): ReactNode {
   const { t } = useTranslation();
   const [search, setSearch] = useState("");
-  const matches = useMatches(options, useDeferredValue(search));
+  const matches = matching(options, useDeferredValue(search));
+  const [marked, mark] = useOptimistic(chosen);
   const group = { role: multiple ? "group" : "radiogroup", "aria-label": sheet.title } as const;
 
-  const row = ({ value, label, ...option }: Option<Value>): ReactNode => (
-    <Row
-      {...option}
-      title={label}
-      choice={multiple ? "checkbox" : "radio"}
-      checked={chosen.includes(value)}
-      onPress={() => onPick(value)}
-    />
-  );
+  const pick = (value: Choice["value"]): void => {
+    if (multiple) return onPick(value);
+    // The mark answers the tap. Closing the sheet costs far more, and follows it.
+    startTransition(() => {
+      mark([value]);
+      onPick(value);
+    });
+  };
+  const row = (option: Choice): ReactNode => {
+    const { value, label, detail, icon, tone, disabled } = option;
+    const state = { checked: marked.includes(value), onPress: () => pick(value) };
+    if (renderOption) return renderOption(option, state);
+    return (
+      <Row {...{ detail, icon, tone, disabled }} {...state} title={label} choice={multiple ? "checkbox" : "radio"} />
+    );
+  };
   const nothing = (
     <Text muted centered style={styles.nothing}>
       {t(options.length > 0 ? "kit.noMatches" : "kit.noOptions")}

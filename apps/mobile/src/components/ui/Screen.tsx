@@ -67,7 +67,7 @@ export function Screen({
   const aboveTabBar = use(BottomTabBarHeightContext) !== undefined && !wide;
   const bottom = aboveTabBar ? 0 : insets.bottom;
   const back = onBack === undefined ? stackBack : onBack;
-  const content = use(ScreenArrived) && children;
+  const arrived = use(ScreenArrived);
   const column = [styles.column, spacious && styles.spacious];
 
   return (
@@ -102,12 +102,12 @@ export function Screen({
           </Inline>
         )}
         {!!toolbar && <View style={[column, styles.bar]}>{toolbar}</View>}
-        {scroll ? (
+        {scroll && arrived ? (
           <FormScroll style={styles.fill} contentContainerStyle={[column, styles.content]}>
-            {content}
+            {children}
           </FormScroll>
         ) : (
-          <View style={[column, styles.fill]}>{content}</View>
+          <View style={[column, styles.fill]}>{arrived && children}</View>
         )}
         <View style={[column, styles.accessory]}>{use(ScreenAccessory)}</View>
         {!!footer && <View style={[column, styles.bar, styles.footer]}>{footer}</View>}

@@ -105,7 +105,7 @@ function Panel({ title, onClose, toolbar, footer, scroll = true, children }: Omi
           <BottomSheetView>
             <View style={[{ paddingBottom: insets.bottom }, scroll ? { maxHeight: tallest } : { height: tallest }]}>
               <View style={styles.header}>
-                <Text variant="title" role="heading" aria-level={2} numberOfLines={2} style={styles.fill}>
+                <Text variant="title" role="heading" aria-level={2} numberOfLines={4} style={styles.fill}>
                   {title}
                 </Text>
                 <IconButton icon={X} label={t("common.close")} onPress={onClose} />

@@ -37,7 +37,7 @@ export function TabBar({
   const sideWidth = useTextLength(248);
 
   const tabs = state.routes.map((route, index) => {
-    const { title = route.name, tabBarIcon, tabBarBadge } = descriptors[route.key]?.options ?? {};
+    const { title = "", tabBarIcon, tabBarBadge } = descriptors[route.key]?.options ?? {};
     const focused = state.index === index;
     const color = focused ? tones.primary.onTint : colors.muted;
     const waiting = Number(tabBarBadge ?? 0);

@@ -1,5 +1,5 @@
 import { visitBrief, visitShelf } from "@fieldvisit/device";
-import { memo, type ReactNode, useDeferredValue } from "react";
+import { type ReactNode, useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { ConnectionBadge } from "@/components/sync/ConnectionBadge";
 import { QueryView, Screen, Section } from "@/components/ui";
@@ -14,7 +14,7 @@ import { SignatureRow } from "./SignatureRow";
 import { VisitHero } from "./VisitHero";
 import { VisitNotes } from "./VisitNotes";
 
-const Closing = memo(function Closing(): ReactNode {
+function Closing(): ReactNode {
   const { t } = useTranslation();
   return (
     <>
@@ -25,7 +25,7 @@ const Closing = memo(function Closing(): ReactNode {
       <OtherEndings />
     </>
   );
-});
+}
 
 /** The open visit. Each part follows its own piece of the draft, so a tap renders only what it changed. */
 export function LiveVisit(): ReactNode {

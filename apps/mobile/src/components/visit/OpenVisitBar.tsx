@@ -12,7 +12,7 @@ import { useAppNavigation } from "@/navigation/routes";
 import { radius, space, useTheme } from "@/theme";
 import { Elapsed } from "./Elapsed";
 
-export const physicianName = async (db: Reader, id: string): Promise<string | undefined> =>
+const physicianName = async (db: Reader, id: string): Promise<string | undefined> =>
   (await db.get("physicians", id))?.name;
 
 function Bar({ physicianId, startedAt }: { physicianId: string; startedAt: string }): ReactNode {

@@ -1,6 +1,6 @@
 import { type Suggestion, withProduct } from "@fieldvisit/device";
 import PillIcon from "lucide-react-native/icons/pill";
-import { memo, type ReactNode, useDeferredValue } from "react";
+import { type ReactNode, useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { Card, Row } from "@/components/ui";
 import { useDevice } from "@/hooks/device";
@@ -9,11 +9,7 @@ import { makeStyles, space } from "@/theme";
 import { ProductSamples } from "./ProductSamples";
 
 /** A product, numbered in the order presented. Once presented it opens on its samples. */
-export const ProductCard = memo(function ProductCard({
-  product,
-  reason,
-  day,
-}: Suggestion & { day: string }): ReactNode {
+export function ProductCard({ product, reason, day }: Suggestion & { day: string }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { visit } = useDevice();
@@ -38,7 +34,7 @@ export const ProductCard = memo(function ProductCard({
       {showsSamples && <ProductSamples product={product} day={day} />}
     </Card>
   );
-});
+}
 
 const useStyles = makeStyles(({ tones }) => ({
   card: { padding: space.md },

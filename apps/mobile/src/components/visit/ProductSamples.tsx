@@ -4,12 +4,12 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
-import { LotRow } from "@/components/stock/LotRow";
-import { Card, Inline, List, Pill, QuantityStepper, Sheet, Stack, Text, toast, Touchable } from "@/components/ui";
+import { Inline, Pill, QuantityStepper, Stack, Text, toast, Touchable } from "@/components/ui";
 import { useDevice } from "@/hooks/device";
 import { attempt, useDraft } from "@/hooks/openVisit";
 import { formatDay, formatNumber } from "@/i18n";
 import { makeStyles, radius, space, useTextLength } from "@/theme";
+import { LotSheet } from "./LotSheet";
 
 interface SamplesProps {
   product: ShelfProduct;
@@ -70,35 +70,6 @@ function SampleLine({ product, lot, day }: SamplesProps & { lot: StockLot }): Re
   );
 }
 
-interface LotSheetProps extends SamplesProps {
-  chosen: StockLot[];
-  onPick: (lot: StockLot) => void;
-  onClose: () => void;
-}
-
-function LotSheet({ product, day, chosen, onPick, onClose }: LotSheetProps): ReactNode {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const title = t("visit.samples.pickLot", { product: product.name });
-  // Spent lots gather over the months, and would otherwise bury the usable ones.
-  const lots = [...product.lots].sort((a, b) => Number(!!lotBlock(a, day)) - Number(!!lotBlock(b, day)));
-  return (
-    <Sheet open scroll={false} title={title} onClose={onClose}>
-      <View role="radiogroup" aria-label={title} style={styles.fill}>
-        <List
-          data={lots}
-          keyExtractor={(lot) => lot.id}
-          renderItem={({ item }) => (
-            <Card>
-              <LotRow lot={item} day={day} checked={chosen.includes(item)} onPress={() => onPick(item)} />
-            </Card>
-          )}
-        />
-      </View>
-    </Sheet>
-  );
-}
-
 /** A stepper for the usable lot that expires first, and for any other that the rep picks. */
 export function ProductSamples({ product, day }: SamplesProps): ReactNode {
   const { t } = useTranslation();
@@ -137,10 +108,10 @@ export function ProductSamples({ product, day }: SamplesProps): ReactNode {
       {picking && (
         <LotSheet
           {...{ product, day }}
-          chosen={shown}
+          chosen={shown.map((lot) => lot.id)}
           onClose={() => setPicking(false)}
-          onPick={(lot) => {
-            setPickedId(lot.id);
+          onPick={(lotId) => {
+            setPickedId(lotId);
             setPicking(false);
           }}
         />
@@ -150,7 +121,6 @@ export function ProductSamples({ product, day }: SamplesProps): ReactNode {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  fill: { flex: 1 },
   line: { gap: space.sm, padding: space.md, borderRadius: radius.tile, backgroundColor: colors.ground },
   texts: { flexGrow: 1, flexShrink: 1, gap: 2 },
   link: { justifyContent: "center", marginTop: -space.xs, marginBottom: -space.sm, borderRadius: radius.tile },

@@ -1,10 +1,11 @@
 import { type Suggestion, suggestedProducts, type VisitShelf, withProduct } from "@fieldvisit/device";
-import { type ReactNode, useMemo, useState } from "react";
+import { type ReactNode, startTransition, useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useShallow } from "zustand/react/shallow";
 import { OptionSheet, Section, Text } from "@/components/ui";
 import { useDevice } from "@/hooks/device";
 import { useDraft } from "@/hooks/openVisit";
+import { useStockDay } from "@/hooks/sync";
 import { ProductCard } from "./ProductCard";
 
 const SUGGESTED = 4;
@@ -17,19 +18,14 @@ interface ProductsSectionProps {
 /** The likeliest products, then any others presented. Cards never change places, so nothing moves from under a thumb. */
 export function ProductsSection({ shelf, lastPresented }: ProductsSectionProps): ReactNode {
   const { t } = useTranslation();
-  const device = useDevice();
   const [searching, setSearching] = useState(false);
-  const day = device.stockDay(useDraft((draft) => draft.localDate));
-  const ranked = useMemo(() => suggestedProducts(shelf, lastPresented ?? [], day), [shelf, lastPresented, day]);
-  const { suggestions, productOfLot } = useMemo(() => {
-    // A product that was withdrawn during the visit is no longer ranked, but its samples must stay in view.
-    const all = shelf.products.map((product): Suggestion => ({ product, reason: undefined }));
-    return {
-      suggestions: new Map([...all, ...ranked].map((suggestion) => [suggestion.product.id, suggestion])),
-      productOfLot: new Map(shelf.products.flatMap(({ id, lots }) => lots.map((lot) => [lot.id, id]))),
-    };
-  }, [shelf, ranked]);
-  const shownIds = useDraft(
+  const day = useStockDay(useDraft((draft) => draft.localDate));
+  const ranked = suggestedProducts(shelf, lastPresented ?? [], day);
+  // A product that was withdrawn during the visit is no longer ranked, but its samples must stay in view.
+  const all = shelf.products.map((product): Suggestion => ({ product, reason: undefined }));
+  const suggestions = new Map([...all, ...ranked].map((suggestion) => [suggestion.product.id, suggestion]));
+  const productOfLot = new Map(shelf.products.flatMap(({ id, lots }) => lots.map((lot) => [lot.id, id])));
+  const wantedIds = useDraft(
     useShallow((draft) => [
       ...new Set([
         ...ranked.slice(0, SUGGESTED).map(({ product }) => product.id),
@@ -38,6 +34,8 @@ export function ProductsSection({ shelf, lastPresented }: ProductsSectionProps):
       ]),
     ]),
   );
+  // A card that the search adds is behind its sheet, so the tap need not wait for it.
+  const shownIds = useDeferredValue(wantedIds);
 
   const search = { label: t("visit.products.all", { count: ranked.length }), onPress: () => setSearching(true) };
   return (
@@ -55,20 +53,25 @@ export function ProductsSection({ shelf, lastPresented }: ProductsSectionProps):
 function CatalogSheet({ ranked, onClose }: { ranked: Suggestion[]; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const { visit } = useDevice();
-  const options = useMemo(
-    () => ranked.map(({ product }) => ({ value: product.id, label: product.name, detail: product.presentation })),
-    [ranked],
-  );
+  const options = ranked.map(({ product }) => ({
+    value: product.id,
+    label: product.name,
+    detail: product.presentation,
+  }));
+  const presented = useDraft((draft) => draft.productIdsPresented);
+  // So that a double tap, before the sheet has closed, does not undo itself.
+  const [presentedAtFirst] = useState(presented);
   return (
     <OptionSheet
       multiple
       title={t("visit.products.title")}
       options={options}
-      chosen={useDraft((draft) => draft.productIdsPresented)}
+      chosen={presented}
       onClose={onClose}
       onPick={(id) => {
-        visit.edit((draft) => withProduct(draft, id, !draft.productIdsPresented.includes(id)));
-        onClose();
+        visit.edit((draft) => withProduct(draft, id, !presentedAtFirst.includes(id)));
+        // The tick answers the tap. Closing the sheet costs far more, and follows it.
+        startTransition(onClose);
       }}
     />
   );

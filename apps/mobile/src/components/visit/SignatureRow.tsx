@@ -1,16 +1,15 @@
 import type { VisitShelf } from "@fieldvisit/device";
 import { lacksSignature, unitsIn } from "@fieldvisit/shared";
 import Signature from "lucide-react-native/icons/signature";
-import { type ReactNode, useMemo } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Row } from "@/components/ui";
 import { useDraft } from "@/hooks/openVisit";
 import { useAppNavigation } from "@/navigation/routes";
 
 export function useLacksSignature({ products }: VisitShelf): boolean {
-  const lotIds = useMemo(
-    () => new Set(products.flatMap((product) => (product.signatureRequired ? product.lots.map(({ id }) => id) : []))),
-    [products],
+  const lotIds = new Set(
+    products.flatMap((product) => (product.signatureRequired ? product.lots.map(({ id }) => id) : [])),
   );
   return useDraft((draft) => lacksSignature(draft, (id) => lotIds.has(id)));
 }

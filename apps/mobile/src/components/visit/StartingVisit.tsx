@@ -11,7 +11,7 @@ import { Button, Hero, Notice, Row, Screen, Text } from "@/components/ui";
 import { useCommand } from "@/hooks/command";
 import { useDevice } from "@/hooks/device";
 import { useFixSearch } from "@/hooks/fix";
-import { useToday } from "@/hooks/time";
+import { useNow, useToday } from "@/hooks/time";
 import { formatAgo } from "@/i18n";
 import { location } from "@/lib/location";
 
@@ -32,6 +32,7 @@ export function StartingVisit({ physician }: { physician: Physician }): ReactNod
   const { t } = useTranslation();
   const { visit } = useDevice();
   const search = useFixSearch();
+  const now = useNow(10_000);
   const office = locationOf(physician);
   const lastFix = useLastFix(!!search.slow && !search.fix && !search.block);
   const start = useCommand((fix: Fix) => visit.start(physician.id, fix), { toastErrors: false });
@@ -61,7 +62,7 @@ export function StartingVisit({ physician }: { physician: Physician }): ReactNod
         <Row
           icon={History}
           tone="warning"
-          title={t("visit.start.lastFix", { age: formatAgo(lastFix.at) })}
+          title={t("visit.start.lastFix", { age: formatAgo(lastFix.at, now) })}
           detail={describeFix(t, lastFix, office)}
         />
       )}

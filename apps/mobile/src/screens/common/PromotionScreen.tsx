@@ -1,10 +1,10 @@
 import { promotionWithProducts, withPromotion } from "@fieldvisit/device";
 import { isRunning } from "@fieldvisit/shared";
 import Megaphone from "lucide-react-native/icons/megaphone";
-import { type ReactNode, useEffect, useState } from "react";
+import { type ReactNode, use, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Presentation } from "@/components/promotions/Presentation";
-import { RecordLoader } from "@/components/ui";
+import { RecordLoader, ScreenArrived } from "@/components/ui";
 import { useDevice, useDeviceQuery } from "@/hooks/device";
 import { useMaterialDownloads } from "@/hooks/materials";
 import type { ScreenProps } from "@/navigation/routes";
@@ -15,13 +15,14 @@ export function PromotionScreen({ route, navigation }: ScreenProps<"Promotion">)
   const query = useDeviceQuery(promotionWithProducts, route.params.promotionId);
   const promotion = query.data;
   const [openedFromVisit] = useState(() => String(navigation.getState().routes.at(-2)?.name) === "Visit");
+  const arrived = use(ScreenArrived);
   useMaterialDownloads();
 
   useEffect(() => {
     // Without focus it is on its way out, and the rep may already have undone the mark.
-    if (!openedFromVisit || !promotion || !navigation.isFocused()) return;
+    if (!openedFromVisit || !arrived || !promotion || !navigation.isFocused()) return;
     visit.edit((draft) => (isRunning(promotion, draft.localDate) ? withPromotion(draft, promotion) : draft));
-  }, [openedFromVisit, promotion, navigation, visit]);
+  }, [openedFromVisit, arrived, promotion, navigation, visit]);
 
   return (
     <RecordLoader

@@ -1,9 +1,9 @@
+import { visitBrief } from "@fieldvisit/device";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Screen } from "@/components/ui";
 import { DraftScope } from "@/components/visit/DraftScope";
 import { NoVisit } from "@/components/visit/NoVisit";
-import { physicianName } from "@/components/visit/OpenVisitBar";
 import { SignatureForm } from "@/components/visit/SignatureForm";
 import { useDeviceQuery } from "@/hooks/device";
 import { useOpenVisit } from "@/hooks/openVisit";
@@ -11,16 +11,18 @@ import { useOpenVisit } from "@/hooks/openVisit";
 export function SignatureScreen(): ReactNode {
   const { t } = useTranslation();
   const physicianId = useOpenVisit(({ draft }) => (draft?.deliveries.length ? draft.physicianId : ""));
-  const name = useDeviceQuery(physicianName, physicianId).data;
+  const day = useOpenVisit(({ draft }) => draft?.localDate ?? "");
+  // The visit has read this already.
+  const brief = useDeviceQuery(visitBrief, physicianId, day).data;
   const nothing = (
     <Screen title={t("visit.signature.title")}>
       {!physicianId && <NoVisit title={t("visit.signature.nothing")} />}
     </Screen>
   );
-  if (!physicianId || name === undefined) return nothing;
+  if (!physicianId || brief === undefined) return nothing;
   return (
     <DraftScope fallback={nothing}>
-      <SignatureForm physicianName={name ?? ""} />
+      <SignatureForm physicianName={brief?.physician.name ?? ""} />
     </DraftScope>
   );
 }

@@ -1,6 +1,6 @@
 import { type DayPlan, dayPlan, type ObjectiveProgress, objectivesOn, type Reader } from "@fieldvisit/device";
 import { shiftDay } from "@fieldvisit/shared";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ShiftRow } from "@/components/sharing/ShiftRow";
 import { ConnectionBadge } from "@/components/sync/ConnectionBadge";
@@ -37,6 +37,9 @@ export function TodayScreen(): ReactNode {
   const today = useToday();
   const [offset, setOffset] = useState(0);
   const wanted = shiftDay(today, offset);
+  const { data, error, refetch } = useDeviceSearch(agendaOn, wanted);
+  // A visit changes Today while it covers it, and its taps must not wait for that.
+  const agenda = useDeferredValue(data);
   return (
     <Screen
       title={offset === 0 ? t("sections.Today") : formatDay(wanted, "short")}
@@ -47,15 +50,15 @@ export function TodayScreen(): ReactNode {
           <SyncButton />
         </>
       }
-      toolbar={<DayToolbar onStep={(days) => setOffset((before) => before + days)} />}
     >
-      <QueryView inset query={useDeviceSearch(agendaOn, wanted)}>
+      <QueryView inset query={{ data: agenda, error, refetch }}>
         {({ day, plan, main, others }) => (
           <StopList
             plan={plan}
             isToday={day === today}
             header={
               <>
+                <DayToolbar onStep={(days) => setOffset((before) => before + days)} />
                 <TodayNotices />
                 <TodayHero
                   {...{ day, plan }}
