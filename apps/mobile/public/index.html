@@ -63,11 +63,11 @@
       [data-pressable][tabindex="0"] {
         cursor: pointer;
       }
-      [data-pressable][tabindex="0"]:active {
+      [data-held][tabindex="0"] {
         opacity: 0.8;
       }
       @media (prefers-reduced-motion: no-preference) {
-        [data-pressable][tabindex="0"]:active {
+        [data-held][tabindex="0"] {
           opacity: 0.9;
           transform: scale(0.98);
         }

@@ -16,6 +16,8 @@ interface OptionSheetProps<Choice extends Option> {
   options: readonly Choice[];
   chosen: readonly Choice["value"][];
   multiple?: boolean;
+  /** The owner keeps the sheet open after a pick. */
+  staysOpen?: boolean;
   footer?: ReactNode;
   /** Draws an option in place of the usual row. */
   renderOption?: (option: Choice, state: { checked: boolean; onPress: () => void }) => ReactNode;
@@ -34,11 +36,33 @@ function matching<Choice extends Option>(options: readonly Choice[], search: str
   });
 }
 
+type OptionRowProps<Choice extends Option> = { option: Choice; checked: boolean } & Pick<
+  OptionSheetProps<Choice>,
+  "multiple" | "staysOpen" | "renderOption" | "onPick"
+>;
+
+function OptionRow<Choice extends Option>(props: OptionRowProps<Choice>): ReactNode {
+  const { option, multiple, staysOpen, renderOption, onPick } = props;
+  const { value, label, detail, icon, tone, disabled } = option;
+  const [checked, mark] = useOptimistic(props.checked);
+  const onPress = (): void => {
+    if (staysOpen) return onPick(value);
+    // The mark answers the tap. Closing the sheet costs far more, and follows it.
+    startTransition(() => {
+      mark(!multiple || !props.checked);
+      onPick(value);
+    });
+  };
+  if (renderOption) return renderOption(option, { checked, onPress });
+  return <Row {...{ detail, icon, tone, disabled, checked, onPress }} title={label} choice={multiple ? "checkbox" : "radio"} />;
+}
+
 /** A sheet of options, open for as long as it is rendered. A long list is recycled, and searched whatever the case or accents. */
 export function OptionSheet<Choice extends Option>({
   options,
   chosen,
   multiple,
+  staysOpen,
   renderOption,
   onPick,
   ...sheet
@@ -46,25 +70,11 @@ export function OptionSheet<Choice extends Option>({
   const { t } = useTranslation();
   const [search, setSearch] = useState("");
   const matches = matching(options, useDeferredValue(search));
-  const [marked, mark] = useOptimistic(chosen);
   const group = { role: multiple ? "group" : "radiogroup", "aria-label": sheet.title } as const;
 
-  const pick = (value: Choice["value"]): void => {
-    if (multiple) return onPick(value);
-    // The mark answers the tap. Closing the sheet costs far more, and follows it.
-    startTransition(() => {
-      mark([value]);
-      onPick(value);
-    });
-  };
-  const row = (option: Choice): ReactNode => {
-    const { value, label, detail, icon, tone, disabled } = option;
-    const state = { checked: marked.includes(value), onPress: () => pick(value) };
-    if (renderOption) return renderOption(option, state);
-    return (
-      <Row {...{ detail, icon, tone, disabled }} {...state} title={label} choice={multiple ? "checkbox" : "radio"} />
-    );
-  };
+  const row = (option: Choice): ReactNode => (
+    <OptionRow {...{ option, multiple, staysOpen, renderOption, onPick }} checked={chosen.includes(option.value)} />
+  );
   const nothing = (
     <Text muted centered style={styles.nothing}>
       {t(options.length > 0 ? "kit.noMatches" : "kit.noOptions")}

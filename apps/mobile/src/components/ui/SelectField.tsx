@@ -69,6 +69,7 @@ export function MultiSelectField<Value extends string>({
       {open && (
         <OptionSheet
           multiple
+          staysOpen
           title={field.label}
           options={options}
           chosen={value}

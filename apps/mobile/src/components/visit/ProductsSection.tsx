@@ -1,5 +1,5 @@
 import { type Suggestion, suggestedProducts, type VisitShelf, withProduct } from "@fieldvisit/device";
-import { type ReactNode, startTransition, useDeferredValue, useState } from "react";
+import { type ReactNode, useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useShallow } from "zustand/react/shallow";
 import { OptionSheet, Section, Text } from "@/components/ui";
@@ -58,9 +58,8 @@ function CatalogSheet({ ranked, onClose }: { ranked: Suggestion[]; onClose: () =
     label: product.name,
     detail: product.presentation,
   }));
-  const presented = useDraft((draft) => draft.productIdsPresented);
-  // So that a double tap, before the sheet has closed, does not undo itself.
-  const [presentedAtFirst] = useState(presented);
+  // As at the opening, so that a double tap does not undo itself before the sheet has closed.
+  const [presented] = useState(() => visit.state.getState().draft?.productIdsPresented ?? []);
   return (
     <OptionSheet
       multiple
@@ -69,9 +68,8 @@ function CatalogSheet({ ranked, onClose }: { ranked: Suggestion[]; onClose: () =
       chosen={presented}
       onClose={onClose}
       onPick={(id) => {
-        visit.edit((draft) => withProduct(draft, id, !presentedAtFirst.includes(id)));
-        // The tick answers the tap. Closing the sheet costs far more, and follows it.
-        startTransition(onClose);
+        visit.edit((draft) => withProduct(draft, id, !presented.includes(id)));
+        onClose();
       }}
     />
   );

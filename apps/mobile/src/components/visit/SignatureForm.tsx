@@ -36,7 +36,8 @@ export function SignatureForm({ physicianName }: { physicianName: string }): Rea
     visit.edit((draft) => ({ ...draft, receipt: data }));
   };
   const leave = (): void => navigation.popTo("Visit");
-  const card = <ReceiptCard {...{ physicianName, deliveries, receipt }} day={localDate} />;
+  // The key keeps it mounted when the page around it changes.
+  const card = <ReceiptCard key="receipt" {...{ physicianName, deliveries, receipt }} day={localDate} />;
   const title = t("visit.signature.title");
 
   if (receipt) {
