@@ -1,5 +1,5 @@
 import { type Suggestion, suggestedProducts, type VisitShelf, withProduct } from "@fieldvisit/device";
-import { type ReactNode, useDeferredValue, useState } from "react";
+import { type ReactNode, useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useShallow } from "zustand/react/shallow";
 import { OptionSheet, Section, Text } from "@/components/ui";
@@ -20,11 +20,17 @@ export function ProductsSection({ shelf, lastPresented }: ProductsSectionProps):
   const { t } = useTranslation();
   const [searching, setSearching] = useState(false);
   const day = useStockDay(useDraft((draft) => draft.localDate));
-  const ranked = suggestedProducts(shelf, lastPresented ?? [], day);
-  // A product that was withdrawn during the visit is no longer ranked, but its samples must stay in view.
-  const all = shelf.products.map((product): Suggestion => ({ product, reason: undefined }));
-  const suggestions = new Map([...all, ...ranked].map((suggestion) => [suggestion.product.id, suggestion]));
-  const productOfLot = new Map(shelf.products.flatMap(({ id, lots }) => lots.map((lot) => [lot.id, id])));
+  // React Compiler does not remember these by itself, and a new ranking would draw the whole search again.
+  const { ranked, suggestions, productOfLot } = useMemo(() => {
+    const ranked = suggestedProducts(shelf, lastPresented ?? [], day);
+    // A product that was withdrawn during the visit is no longer ranked, but its samples must stay in view.
+    const all = shelf.products.map((product): Suggestion => ({ product, reason: undefined }));
+    return {
+      ranked,
+      suggestions: new Map([...all, ...ranked].map((suggestion) => [suggestion.product.id, suggestion])),
+      productOfLot: new Map(shelf.products.flatMap(({ id, lots }) => lots.map((lot) => [lot.id, id]))),
+    };
+  }, [shelf, lastPresented, day]);
   const wantedIds = useDraft(
     useShallow((draft) => [
       ...new Set([
