@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
 import { type FieldValues, type UseFormReturn, useFormState } from "react-hook-form";
+import { useTranslation } from "react-i18next";
 import { RefusalNotice } from "@/components/sync/RefusalNotice";
+import { toast } from "@/components/ui";
 import { SaveFrame, type SaveFrameProps } from "./SaveFrame";
 
 type FormScreenProps<Values extends FieldValues, Output> = Omit<SaveFrameProps, "dirty" | "onSave"> & {
@@ -18,8 +20,11 @@ export function FormScreen<Values extends FieldValues, Output>({
   children,
   ...frame
 }: FormScreenProps<Values, Output>): ReactNode {
+  const { t } = useTranslation();
   const { isDirty } = useFormState({ control: form.control });
-  const save = (done: () => void): Promise<void> => form.handleSubmit((values) => onSave(values).then(done))();
+  // The field at fault may be a picker, which takes no focus, and may have scrolled out of view.
+  const sayWhy = (): void => toast(t("kit.checkFields"), "warning");
+  const save = (done: () => void): Promise<void> => form.handleSubmit((values) => onSave(values).then(done), sayWhy)();
   return (
     <SaveFrame {...frame} dirty={isDirty} onSave={save}>
       {!!recordId && <RefusalNotice recordId={recordId} />}

@@ -33,10 +33,11 @@ export function SaveFrame({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const allowLeaving = useLeaveGuard(dirty);
-  const leave = (message: string, next = () => navigation.goBack()): void => {
+  const leave = (message: string, next?: () => void): void => {
     toast(message);
     allowLeaving();
-    next();
+    if (next) next();
+    else navigation.goBack();
   };
   const save = useCommand(() => onSave(() => leave(savedMessage ?? t("common.saved"), onSaved)), {
     toastErrors: false,

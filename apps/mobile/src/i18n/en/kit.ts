@@ -10,6 +10,7 @@ export const kit = {
   moved: "{{label}} is now number {{position}}",
   enterNumber: "Enter a number",
   enterWholeNumber: "Enter a whole number, with no separators",
+  checkFields: "Not saved. Check the marked fields.",
   showPassword: "Show password",
   hidePassword: "Hide password",
   noMatches: "Nothing matches. Try fewer letters.",
