@@ -97,6 +97,7 @@ test("the operator's tiles show from the cache offline, and the list where none 
   try {
     const company = await Company.at(server.url);
     const { rep } = await routeOf(company, { Abel: north(1), Bruno: north(-1) });
+    expect(await rep.call("/config")).toMatchObject({ mapTileUrl: tileServer.template });
     await signIn(page, rep);
     await openRouteMap(page);
     await expect(page.getByRole("img", { name: "Your position" })).toBeVisible();

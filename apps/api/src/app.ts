@@ -1,4 +1,3 @@
-import type { MapTiles } from "@fieldvisit/shared";
 import type { OpenAPIHono } from "@hono/zod-openapi";
 import { compress } from "hono/compress";
 import { createRouter } from "./lib/openapi";
@@ -14,14 +13,15 @@ import { systemRoutes } from "./routes/system";
 import { userRoutes } from "./routes/users";
 
 export interface AppOptions {
-  mapTiles?: MapTiles;
+  mapTileUrl?: string;
+  mapTileAttribution?: string;
   /** Told of every failure that is the server's and not the caller's. */
   onError?: (error: unknown) => void;
 }
 
 export function createApp(
   services: Services,
-  { mapTiles, onError = console.error }: AppOptions = {},
+  { mapTileUrl, mapTileAttribution, onError = console.error }: AppOptions = {},
 ): OpenAPIHono<AppEnv> {
   const app = createRouter();
   app.use(compress());
@@ -30,7 +30,7 @@ export function createApp(
     return next();
   });
 
-  app.route("/", systemRoutes(mapTiles ?? null));
+  app.route("/", systemRoutes({ mapTileUrl: mapTileUrl ?? null, mapTileAttribution: mapTileAttribution ?? null }));
   app.route("/", authRoutes);
   app.route("/", userRoutes);
   app.route("/", syncRoutes);

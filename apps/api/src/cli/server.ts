@@ -8,7 +8,7 @@ import { startRealtime } from "../realtime";
 import { repeat, sweep } from "./housekeeping";
 import { drain, listen, stopSignal } from "./listen";
 import { createLog, logRequest } from "./log";
-import { mapTilesOf, type ServerSettings } from "./settings";
+import type { ServerSettings } from "./settings";
 import { withBrowserApp } from "./site";
 import { type Storage, withDatabase } from "./storage";
 
@@ -28,8 +28,7 @@ export async function runServer(
   settings: ServerSettings,
   prepare: (services: Services, log: Logger) => Promise<Tenant>,
 ): Promise<void> {
-  const { trustedProxies, logLevel } = settings;
-  const mapTiles = mapTilesOf(settings);
+  const { trustedProxies, logLevel, mapTileUrl, mapTileAttribution } = settings;
   const log = createLog(logLevel);
   const onError = (error: unknown): void => log.error({ error }, "Failed");
 
@@ -39,8 +38,8 @@ export async function runServer(
       const realtime = await startRealtime({ database, now: () => new Date(), trustedProxies }, onError);
       const { services } = realtime;
       const { announce, chore } = await prepare(services, log);
-      const api = createApp(services, { mapTiles, onError });
-      const server = createAdaptorServer({ fetch: withBrowserApp(api, BROWSER_APP, mapTiles?.url) }) as Server;
+      const api = createApp(services, { mapTileUrl, mapTileAttribution, onError });
+      const server = createAdaptorServer({ fetch: withBrowserApp(api, BROWSER_APP, mapTileUrl) }) as Server;
       server.prependListener("request", (request, response) => logRequest(log, request, response));
       realtime.attach(server);
 

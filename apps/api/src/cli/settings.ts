@@ -1,5 +1,4 @@
 import { isIP } from "node:net";
-import type { MapTiles } from "@fieldvisit/shared";
 import { InvalidArgumentError, Option } from "commander";
 import * as z from "zod";
 
@@ -73,10 +72,3 @@ export const serverOptions = (logLevel: string): Option[] => [
     .choices(["debug", "info", "warn", "error", "silent"])
     .default(logLevel),
 ];
-
-/** Tile licences ask for a credit on the map, so there are no tiles without one. */
-export function mapTilesOf({ mapTileUrl: url, mapTileAttribution: attribution }: ServerSettings): MapTiles | undefined {
-  if (!url) return undefined;
-  if (attribution) return { url, attribution };
-  throw new Error('MAP_TILE_URL needs MAP_TILE_ATTRIBUTION, such as "© OpenStreetMap contributors".');
-}

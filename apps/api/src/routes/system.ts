@@ -1,4 +1,4 @@
-import { configReply, type MapTiles } from "@fieldvisit/shared";
+import { type Config, configReply } from "@fieldvisit/shared";
 import { createRoute, type OpenAPIHono } from "@hono/zod-openapi";
 import { sql } from "drizzle-orm";
 import * as z from "zod";
@@ -6,7 +6,7 @@ import { bearer, createRouter, errorResponses, json } from "../lib/openapi";
 import type { AppEnv } from "../lib/services";
 import { signedIn } from "../middleware/auth";
 
-export function systemRoutes(mapTiles: MapTiles | null): OpenAPIHono<AppEnv> {
+export function systemRoutes(config: Config): OpenAPIHono<AppEnv> {
   const router = createRouter();
   router.openapi(
     createRoute({
@@ -29,7 +29,7 @@ export function systemRoutes(mapTiles: MapTiles | null): OpenAPIHono<AppEnv> {
       middleware: signedIn(),
       responses: { 200: json(configReply, "The settings"), ...errorResponses },
     }),
-    (context) => context.json({ mapTiles }, 200),
+    (context) => context.json(config, 200),
   );
   return router;
 }

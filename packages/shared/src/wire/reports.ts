@@ -57,8 +57,8 @@ export const movementListQuery = visitListQuery
   .extend({ stockLotId: field.id.optional() });
 export const movementListReply = z.object({ movements: z.array(movementRecord), next: z.string().nullable() });
 
-export const configReply = z.object({ mapTiles: z.object({ url: z.string(), attribution: z.string() }).nullable() });
-export type MapTiles = NonNullable<z.infer<typeof configReply>["mapTiles"]>;
+export const configReply = z.object({ mapTileUrl: z.string().nullable(), mapTileAttribution: z.string().nullable() });
+export type Config = z.infer<typeof configReply>;
 
 export const positionsReply = z.object({
   positions: z.array(

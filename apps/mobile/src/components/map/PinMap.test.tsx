@@ -39,14 +39,14 @@ const pin = (text, lat) => ({
   onPress: jest.fn(),
 });
 const [first, second] = [pin("1", 4.6), pin("2", 4.7)];
-let device, mapTiles;
+let device, config;
 
 beforeEach(async () => {
   Constants.expoConfig = { extra: { hasGoogleMapsKey: true } };
-  mapTiles = null;
+  config = { mapTileUrl: null, mapTileAttribution: null };
   const fetch = async () => {
     if (!device.sync.status.getState().online) throw new Error("No connection");
-    return { ok: true, json: async () => ({ mapTiles }) };
+    return { ok: true, json: async () => config };
   };
   const api = new ApiClient({ url: "", fetch, clock: systemClock }, { user: { id: "rep" } }, {});
   device = await Device.open({ sql: openSqlite(), api, newId: () => "" });
@@ -119,13 +119,13 @@ test("with no Google Maps key, Android mounts no map and shows the list", async 
   Constants.expoConfig.extra.hasGoogleMapsKey = false;
   open();
   await (Platform.OS === "android" ? screen.findByText(/has no map/) : screen.findByTestId("native-map"));
-  await waitFor(async () => expect(await remembered("mapTiles")).toBeNull());
+  await waitFor(async () => expect(await remembered("config")).toEqual(config));
   expect(screen.queryAllByTestId("native-map")).toHaveLength(Platform.OS === "android" ? 0 : 1);
   expect(screen.getByText("The list")).toBeOnTheScreen();
 });
 
 test("offline, an area seen before is drawn from cached tiles, and any other gives way to the list", async () => {
-  mapTiles = { url: TILES, attribution: "© Example Maps" };
+  config = { mapTileUrl: TILES, mapTileAttribution: "© Example Maps" };
   open();
   expect((await screen.findByTestId("tiles")).props).toMatchObject({ urlTemplate: TILES, offlineMode: false });
   await waitFor(async () => expect(await remembered("mapDrawnAt")).toEqual(first.point));

@@ -1,4 +1,4 @@
-import { configReply, type MapTiles } from "@fieldvisit/shared";
+import { configReply } from "@fieldvisit/shared";
 import MapPinOff from "lucide-react-native/icons/map-pin-off";
 import { type ReactNode, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -18,18 +18,15 @@ interface PinMapProps extends Omit<CanvasProps, "tileUrl" | "online" | "onBlank"
   children: ReactNode;
 }
 
-/** The operator's tile server, as last heard: null if there is none, and undefined while that is being read. */
-function useTiles(): MapTiles | null | undefined {
-  return useRemembered("mapTiles", useServerQuery("/config", configReply).data?.mapTiles);
-}
-
 /** A map over its list, or beside it in a wide window. It fills a `<Screen scroll={false} spacious>`. */
 export function PinMap({ action, children, ...canvas }: PinMapProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const wide = useIsWide();
   const online = useIsOnline();
-  const tiles = useTiles();
+  // As last heard: null if the server has never answered, and undefined while that is being read.
+  const config = useRemembered("config", useServerQuery("/config", configReply).data);
+  const tileUrl = config?.mapTileUrl ?? null;
   const [blank, setBlank] = useState(false);
   const onBlank = useCallback(() => setBlank(true), []);
   if (online && blank) setBlank(false);
@@ -42,11 +39,11 @@ export function PinMap({ action, children, ...canvas }: PinMapProps): ReactNode 
     <View style={[styles.fill, beside && styles.sideBySide]}>
       {drawn && (
         <View testID="map" style={[styles.frame, beside ? styles.frameBeside : styles.frameAbove]}>
-          {tiles !== undefined && <MapCanvas {...canvas} tileUrl={tiles && tiles.url} {...{ online, onBlank }} />}
+          {config !== undefined && <MapCanvas {...canvas} {...{ tileUrl, online, onBlank }} />}
           {action && <Button {...action} style={styles.action} />}
-          {tiles && (
+          {!!tileUrl && !!config?.mapTileAttribution && (
             <Text variant="micro" muted style={styles.credit}>
-              {tiles.attribution}
+              {config.mapTileAttribution}
             </Text>
           )}
         </View>

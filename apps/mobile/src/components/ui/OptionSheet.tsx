@@ -54,7 +54,13 @@ function OptionRow<Choice extends Option>(props: OptionRowProps<Choice>): ReactN
     });
   };
   if (renderOption) return renderOption(option, { checked, onPress });
-  return <Row {...{ detail, icon, tone, disabled, checked, onPress }} title={label} choice={multiple ? "checkbox" : "radio"} />;
+  return (
+    <Row
+      {...{ detail, icon, tone, disabled, checked, onPress }}
+      title={label}
+      choice={multiple ? "checkbox" : "radio"}
+    />
+  );
 }
 
 /** A sheet of options, open for as long as it is rendered. A long list is recycled, and searched whatever the case or accents. */
