@@ -118,6 +118,8 @@ describe("a workbook", () => {
           ["externalId", "name", "city", "Unused"],
           [1, "Ana Ruiz", failed],
           [2, "Bo Li", "Cali", failed],
+          [null, null, null, failed],
+          ["Total", null, null, failed],
         ],
       });
       const errors = [{ row: 2, column: "city", message: expect.stringContaining(value) }];

@@ -16,7 +16,7 @@ export type CellReader = (content: Content) => string | number | boolean | Unrea
 
 // #REF!, #DIV/0! and the rest, in any language's spelling, and the #### of a narrow column.
 const ERROR_VALUE = "#(N/[AD]|NV|GETTING_DATA|[¡¿]?[A-ZÚ]{3,}(/0)?[!?]|#{3,})$";
-const SPREADSHEET_ERROR = new RegExp(`^${ERROR_VALUE}`);
+export const SPREADSHEET_ERROR = new RegExp(`^${ERROR_VALUE}`);
 
 /** Text that a spreadsheet would evaluate. An export puts an apostrophe before it, and an import takes that away. */
 export const EVALUATED_TEXT = new RegExp(`^['\\s]*([=+\\-@＝＋－＠]|${ERROR_VALUE})|^[\\t\\r]`);

@@ -1,7 +1,8 @@
 import { fold, IMPORT_COLUMNS, type ImportKind } from "@fieldvisit/shared";
+import { SPREADSHEET_ERROR } from "../cells/cell";
 import type { Findings } from "../findings";
 import { best, type Header } from "./header";
-import { isFilled, type Sheet, type SheetRow, textOf } from "./sheet";
+import { type Cell, isFilled, type Sheet, type SheetRow, textOf } from "./sheet";
 
 const TOTAL =
   /^\W*((grand|gran|overall|sub)[ -]?)?(total(s|es|e)?|sum(a|me)?|soma|gesamt(ergebnis|summe)?|result)( ?(general|geral))?([\s:*]+(\(?\d.*)?)?$/;
@@ -31,6 +32,17 @@ function isFurniture({ cells }: SheetRow, header: Header, kind: ImportKind): boo
   return !isRecord && others().every((text) => FIGURE.test(text));
 }
 
+/** A formula of the user's own, filled down past the data, fails in rows that are otherwise empty or totals. */
+function withoutUnreadErrors(rows: SheetRow[], header: Header): SheetRow[] {
+  const read = new Set([...header.positions.values()].flat());
+  const isUnreadError = (cell: Cell, at: number): boolean => !read.has(at) && SPREADSHEET_ERROR.test(textOf(cell));
+  return rows.flatMap((row) => {
+    if (!row.cells.some(isUnreadError)) return row;
+    const cells = row.cells.map((cell, at) => (isUnreadError(cell, at) ? null : cell));
+    return cells.some(isFilled) ? { ...row, cells } : [];
+  });
+}
+
 function usualWidth(rows: SheetRow[]): number {
   const counts = new Map<number, number>();
   for (const { cells } of rows) counts.set(cells.length, (counts.get(cells.length) ?? 0) + 1);
@@ -39,7 +51,10 @@ function usualWidth(rows: SheetRow[]): number {
 
 /** The rows below the header that hold data. */
 export function dataRows(sheet: Sheet, header: Header, kind: ImportKind, findings: Findings): SheetRow[] {
-  const below = sheet.rows.filter((row) => row.number > header.row);
+  const below = withoutUnreadErrors(
+    sheet.rows.filter((row) => row.number > header.row),
+    header,
+  );
   const width = Math.max(header.labels.length, usualWidth(below));
   // A separator inside an unquoted cell moves every later value into the wrong column.
   const isShifted = ({ cells }: SheetRow): boolean =>
