@@ -22,6 +22,8 @@ const KEYBOARDS = {
 
 /** The whole screen that adds a physician or, given `stored`, edits one. */
 export function PhysicianEditor({ stored }: { stored?: Physician }): ReactNode {
+  // react-hook-form changes `dirtyFields` in place, which React Compiler would not notice.
+  "use no memo";
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const device = useDevice();
