@@ -1,25 +1,16 @@
 import { randomUUID } from "node:crypto";
-import type { Page } from "@playwright/test";
 import { expectAccessible, expectToHold } from "./support/accessibility";
 import { button, cutApi, openSection, shown, signIn } from "./support/app";
 import { today } from "./support/company";
 import { expect, test } from "./support/fixtures";
 import { deleteRecord, saveForm } from "./support/forms";
+import { slideFingers } from "./support/touch";
 
 const TWO_PAGES = `%PDF-1.4
 1 0 obj<</Type/Catalog/Pages 2 0 R>>endobj
 2 0 obj<</Type/Pages/Kids[3 0 R 4 0 R]/Count 2>>endobj
 ${[3, 4].map((n) => `${n} 0 obj<</Type/Page/Parent 2 0 R/MediaBox[0 0 200 280]>>endobj`).join("\n")}
 trailer<</Root 1 0 R>>`;
-
-async function spreadTwoFingers(page: Page) {
-  const devtools = await page.context().newCDPSession(page);
-  for (let reach = 30; reach <= 150; reach += 10) {
-    const touchPoints = [-reach, reach].map((offset, id) => ({ id, x: 195 + offset, y: 420 }));
-    await devtools.send("Input.dispatchTouchEvent", { type: reach === 30 ? "touchStart" : "touchMove", touchPoints });
-  }
-  await devtools.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
-}
 
 test("material is shown page by page after a restart offline, and erased at sign-out", async ({ page, company }) => {
   const { materialUrl } = await company.admin.call("/materials", new TextEncoder().encode(TWO_PAGES));
@@ -46,7 +37,7 @@ test("material is shown page by page after a restart offline, and erased at sign
   await expect.poll(async () => (await pageImage(2).boundingBox())?.width).toBeGreaterThan(600);
   await button(page, "Previous page").click();
   await expect(pageImage(1)).toBeVisible();
-  await spreadTwoFingers(page);
+  await slideFingers(page, { from: { x: 165, y: 420 }, by: { x: -120 } }, { from: { x: 225, y: 420 }, by: { x: 120 } });
   await expect.poll(async () => (await pageImage(1).boundingBox())?.width).toBeGreaterThan(600);
   await expectToHold(page);
   await button(page, "About this promotion").click();
