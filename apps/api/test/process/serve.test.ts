@@ -108,3 +108,10 @@ test("oversized bodies get 413 under a cap on memory, and the server goes on", a
   for (const path of ["/ops", "/materials", "/auth/login"]) expect(await statusOfEndless(path), path).toBe(413);
   await admin.send(productOp());
 });
+
+test("a server with little memory refuses a file of more rows than it can hold", async () => {
+  const admin = await signIn(await start({ ...emptyPlace(ADMIN), nodeFlags: ["--max-old-space-size=512"] }));
+  const body = `externalId,name\n${"1,Ana\n".repeat(200_001)}`;
+  const reply = await admin.fetch("/erp/import?kind=physicians", { method: "POST", body });
+  expect((await reply.json()).errors).toMatchObject([{ message: expect.stringContaining("more than 200,000 rows") }]);
+});

@@ -1,6 +1,9 @@
+import { getHeapStatistics } from "node:v8";
 import { UnreadableFile } from "../findings";
 
-const MAX_ROWS = 500_000;
+const HEAP_PER_50_000_ROWS = 125_000_000;
+/** Fewer on a small server, where running out of memory would end the process. */
+const MAX_ROWS = 50_000 * Math.min(10, Math.floor(getHeapStatistics().heap_size_limit / HEAP_PER_50_000_ROWS) || 1);
 
 /** A CSV file has only text. A workbook also has numbers, dates and truth values. */
 export type Cell = string | number | boolean | Date | null | undefined;
