@@ -27,7 +27,6 @@ export function ReadingQuestions({ reply, options, onChange }: ReadingQuestionsP
         {asksSheet && (
           <SelectField
             label={t("erp.sheet")}
-
             options={reply.sheets.map((sheet) => ({ value: sheet, label: sheet }))}
             value={asks("sheet") ? options.sheet : reply.sheet}
             onChange={(sheet) => onChange({ sheet, columns: undefined })}
@@ -36,7 +35,6 @@ export function ReadingQuestions({ reply, options, onChange }: ReadingQuestionsP
         {asksDateOrder && (
           <SelectField
             label={t("erp.dateOrder.label")}
-
             options={DATE_ORDERS.map((value) => ({ value, label: t(`erp.dateOrder.${value}`) }))}
             value={options.dateOrder}
             onChange={(dateOrder) => onChange({ dateOrder })}
@@ -45,7 +43,6 @@ export function ReadingQuestions({ reply, options, onChange }: ReadingQuestionsP
         {asksDecimalMark && (
           <SelectField
             label={t("erp.decimalMark.label")}
-
             options={DECIMAL_MARKS.map((value) => ({ value, label: t(`erp.decimalMark.${value}`) }))}
             value={options.decimalMark}
             onChange={(decimalMark) => onChange({ decimalMark })}

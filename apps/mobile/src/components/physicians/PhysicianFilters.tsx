@@ -36,7 +36,6 @@ export function PhysicianFilters({
 }): ReactNode {
   const { t } = useTranslation();
   const [choosing, setChoosing] = useState(false);
-
   const { text, specialty, pendingOnly } = value;
   return (
     <>

@@ -1,4 +1,4 @@
-import { fold, searchWords } from "@fieldvisit/shared";
+import { matchesSearch } from "@fieldvisit/shared";
 import { startTransition, useDeferredValue, useOptimistic, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -26,15 +26,6 @@ interface OptionSheetProps<Choice extends Option> {
 }
 
 const SHORT_LIST = 8;
-
-function matching<Choice extends Option>(options: readonly Choice[], search: string): readonly Choice[] {
-  const words = searchWords(search);
-  if (words.length === 0) return options;
-  return options.filter(({ label, detail = "" }) => {
-    const text = fold(`${label} ${detail}`);
-    return words.every((word) => text.includes(word));
-  });
-}
 
 type OptionRowProps<Choice extends Option> = { option: Choice; checked: boolean } & Pick<
   OptionSheetProps<Choice>,
@@ -75,7 +66,10 @@ export function OptionSheet<Choice extends Option>({
 }: OptionSheetProps<Choice>): ReactNode {
   const { t } = useTranslation();
   const [search, setSearch] = useState("");
-  const matches = matching(options, useDeferredValue(search));
+  const sought = useDeferredValue(search);
+  const matches = sought
+    ? options.filter(({ label, detail = "" }) => matchesSearch(`${label} ${detail}`, sought))
+    : options;
   const group = { role: multiple ? "group" : "radiogroup", "aria-label": sheet.title } as const;
 
   const row = (option: Choice): ReactNode => (
