@@ -9,7 +9,7 @@ const project = (platform) => ({
   resolver: "react-native-worklets/jest/resolver.js",
   // The app's own code goes through React Compiler, as in its builds.
   transform: {
-    "/apps/mobile/src/.+\\.tsx?$": [
+    "/apps/mobile/src/.+(?<!\\.test)\\.tsx?$": [
       "babel-jest",
       { caller: { name: "metro", bundler: "jest", platform, supportsReactCompiler: true } },
     ],

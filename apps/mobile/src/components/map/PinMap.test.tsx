@@ -1,6 +1,6 @@
 import { ApiClient, Device, systemClock } from "@fieldvisit/device";
 import { NavigationContainer } from "@react-navigation/native";
-import { QueryClientProvider } from "@tanstack/react-query";
+import { notifyManager, QueryClientProvider } from "@tanstack/react-query";
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import Constants from "expo-constants";
 import { Platform, Text } from "react-native";
@@ -40,6 +40,9 @@ const pin = (text, lat) => ({
 });
 const [first, second] = [pin("1", 4.6), pin("2", 4.7)];
 let device, config;
+
+// The store answers in its own time, which may be between two of a test's steps.
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 beforeEach(async () => {
   Constants.expoConfig = { extra: { hasGoogleMapsKey: true } };
@@ -97,7 +100,6 @@ test("the view moves to a focused pin, but not because a pin moved", async () =>
   expect(mockAnimate).not.toHaveBeenCalled();
   screen.rerender(map({ focus: "2" }));
   expect(mockAnimate).toHaveBeenCalledWith(expect.objectContaining({ latitude: 4.7 }));
-  await act(() => remembered("mapDrawnAt"));
 });
 
 test("a crowd is drawn as counts, which open into the pins in view", async () => {
@@ -112,7 +114,6 @@ test("a crowd is drawn as counts, which open into the pins in view", async () =>
   const region = { latitude: 4, longitude: -74, latitudeDelta: 0.00003, longitudeDelta: 0.00003 };
   fireEvent(screen.getByTestId("native-map"), "regionChangeComplete", region);
   expect(drawn().sort()).toEqual(["Stop Chosen", "Stop T0", "Stop T1"]);
-  await act(() => remembered("mapDrawnAt"));
 });
 
 test("with no Google Maps key, Android mounts no map and shows the list", async () => {
