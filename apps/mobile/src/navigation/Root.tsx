@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ErrorState, Screen } from "@/components/ui";
 import { SignInScreen } from "@/screens/auth/SignInScreen";
@@ -8,7 +8,6 @@ import { SignedIn } from "./SignedIn";
 export function Root(): ReactNode {
   const { t } = useTranslation();
   const session = useSession();
-  useEffect(() => void restoreSession(), []);
   switch (session.phase) {
     case "opening":
       return <Screen />;

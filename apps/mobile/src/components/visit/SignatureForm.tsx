@@ -35,7 +35,7 @@ export function SignatureForm({ physicianName }: { physicianName: string }): Rea
     setPath("");
     visit.edit((draft) => ({ ...draft, receipt: data }));
   };
-  const leave = (): void => navigation.popTo("Visit");
+  const leave = (): void => navigation.popTo("Visit", undefined, { merge: true });
   // The key keeps it mounted when the page around it changes.
   const card = <ReceiptCard key="receipt" {...{ physicianName, deliveries, receipt }} day={localDate} />;
   const title = t("visit.signature.title");
