@@ -60,3 +60,24 @@ test("the next user of a browser starts at home, with none of the last one's rec
   await openSection(page, "Inventory");
   await expect(shown(page, "No samples yet")).toBeVisible();
 });
+
+test("the side bar stays beside a form, and asks before leaving typed text", async ({ page, company }) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await signIn(page, company.admin);
+  await openSection(page, "Users");
+  await button(page, "Add user").click();
+  await fill(page, { Name: "Half typed" });
+  await expect(page.getByRole("tab", { selected: true })).toHaveText("Users");
+
+  await openSection(page, "Stock");
+  await button(page, "Keep editing").click();
+  await page.setViewportSize({ width: 740, height: 1180 });
+  await expect(page.getByRole("tab")).toHaveCount(0);
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await expect(input(page, "Name")).toHaveValue("Half typed");
+
+  await openSection(page, "Stock");
+  await button(page, "Discard").click();
+  await expect(heading(page, "Stock")).toBeVisible();
+  await expect(button(page, "Back")).toBeHidden();
+});

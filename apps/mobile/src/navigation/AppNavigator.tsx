@@ -2,28 +2,26 @@ import { NavigationContainer, useNavigationContainerRef } from "@react-navigatio
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ComponentType, ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScreenAccessory } from "@/components/ui";
-import { OpenVisitBar } from "@/components/visit/OpenVisitBar";
 import { useDevice, useMe } from "@/hooks/device";
-import { useNavigationTheme } from "@/theme";
+import { useIsWide, useNavigationTheme } from "@/theme";
 import { HomeTabs } from "./HomeTabs";
 import { linking } from "./linking";
 import { menuOf } from "./menu";
+import { PushedFrame } from "./PushedFrame";
 import { PUSHED_SCREENS } from "./pushedScreens";
 import type { RootParams } from "./routes";
 import { frameFirst } from "./screenLayout";
 
 const Stack = createNativeStackNavigator();
 
-const visitBar = <OpenVisitBar />;
-const withVisitBar = ({ children }: { children: ReactNode }): ReactElement => (
-  <ScreenAccessory value={visitBar}>{frameFirst({ children })}</ScreenAccessory>
-);
+const framed = (screen: { children: ReactNode }): ReactElement => <PushedFrame>{frameFirst(screen)}</PushedFrame>;
 
 export function AppNavigator(): ReactNode {
   const { t } = useTranslation();
   const { role } = useMe();
   const pushed = Object.entries(PUSHED_SCREENS).filter(([, { roles }]) => !roles || roles.includes(role));
+  // A slide would carry the side bar along.
+  const animation = useIsWide() ? "fade" : "default";
   const { visit } = useDevice();
   const container = useNavigationContainerRef<RootParams>();
   const reopenVisit = (): void => {
@@ -39,18 +37,18 @@ export function AppNavigator(): ReactNode {
       linking={linking}
       documentTitle={{ formatter: () => t("common.appName") }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
         <Stack.Screen name="Home" component={HomeTabs} />
         {menuOf(role).more.map(({ name, screen }) => (
-          <Stack.Screen key={name} name={name} getComponent={screen} layout={withVisitBar} />
+          <Stack.Screen key={name} name={name} getComponent={screen} layout={framed} />
         ))}
-        {pushed.map(([name, { screen, options, noVisitBar }]) => (
+        {pushed.map(([name, { screen, options, alone }]) => (
           <Stack.Screen
             key={name}
             name={name}
             getComponent={screen as () => ComponentType}
             options={options}
-            layout={noVisitBar ? frameFirst : withVisitBar}
+            layout={alone ? frameFirst : framed}
           />
         ))}
       </Stack.Navigator>

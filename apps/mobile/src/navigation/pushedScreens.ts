@@ -30,8 +30,8 @@ interface PushedScreen<Name extends keyof PushedParams> {
   screen: () => ComponentType<ScreenProps<Name>>;
   /** Every role, unless given. */
   roles?: Role[];
-  /** For the open visit itself, and for screens that are turned toward the physician. */
-  noVisitBar?: boolean;
+  /** With no visit bar or side bar: the open visit itself, and screens that are turned toward the physician. */
+  alone?: boolean;
   options?: NativeStackNavigationOptions;
 }
 
@@ -41,13 +41,13 @@ export const PUSHED_SCREENS: { [Name in keyof PushedParams]: PushedScreen<Name> 
 
   // The visit
   VisitBrief: { screen: () => VisitBriefScreen, roles: ["rep"] },
-  Visit: { screen: () => VisitScreen, roles: ["rep"], noVisitBar: true },
+  Visit: { screen: () => VisitScreen, roles: ["rep"], alone: true },
   // No swipe back: a signature that starts near the edge would be taken for one.
-  Signature: { screen: () => SignatureScreen, roles: ["rep"], noVisitBar: true, options: { gestureEnabled: false } },
+  Signature: { screen: () => SignatureScreen, roles: ["rep"], alone: true, options: { gestureEnabled: false } },
   VisitSummary: { screen: () => VisitSummaryScreen, roles: ["rep"] },
 
   // Promotions, closed visits and refused records
-  Promotion: { screen: () => PromotionScreen, noVisitBar: true },
+  Promotion: { screen: () => PromotionScreen, alone: true },
   VisitDetail: { screen: () => VisitDetailScreen },
   VisitCorrection: { screen: () => VisitCorrectionScreen },
   RefusedRecord: { screen: () => RefusedRecordScreen },

@@ -1,61 +1,52 @@
-import type { BottomTabBarProps, BottomTabNavigationOptions } from "@react-navigation/bottom-tabs";
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { makeStyles, radius, space, useIsWide, useTextLength, useTheme } from "@/theme";
 import { CountBadge } from "./Pill";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
-/** A tab's options: its title, its icon, and a count of what waits there. */
-export function tabOptions(title: string, Icon: LucideIcon, count = 0): BottomTabNavigationOptions {
-  return {
-    title,
-    tabBarBadge: count,
-    tabBarIcon: ({ color, size, focused }) => <Icon color={color} size={size} strokeWidth={focused ? 2.25 : 1.75} />,
-  };
+interface Tab<Name> {
+  name: Name;
+  title: string;
+  icon: LucideIcon;
+  /** How many things wait there. */
+  waiting: number;
 }
 
-/** The tab navigator's `screenOptions`: they move the bar to the side on a wide window. */
-export function useTabScreenOptions(): BottomTabNavigationOptions {
-  return { headerShown: false, tabBarPosition: useIsWide() ? "left" : "bottom" };
+interface TabBarProps<Name> {
+  tabs: Tab<Name>[];
+  selected: string | undefined;
+  onSelect: (name: Name) => void;
+  /** Sits above the bar, or at the side bar's foot. */
+  accessory?: ReactNode;
 }
 
-/** `tabBar={(props) => <TabBar {...props} />}`: a floating bar, or a side bar from 900 wide. `accessory` sits above the bar, or at the side bar's foot. */
-export function TabBar({
-  state,
-  descriptors,
-  navigation,
-  insets,
-  accessory,
-}: BottomTabBarProps & { accessory?: ReactNode }): ReactNode {
+/** A floating bar, or a side bar from 900 wide. */
+export function TabBar<Name extends string>({ tabs, selected, onSelect, accessory }: TabBarProps<Name>): ReactNode {
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const wide = useIsWide();
   const sideWidth = useTextLength(248);
 
-  const tabs = state.routes.map((route, index) => {
-    const { title = "", tabBarIcon, tabBarBadge } = descriptors[route.key]?.options ?? {};
-    const focused = state.index === index;
+  const buttons = tabs.map(({ name, title, icon: Icon, waiting }) => {
+    const focused = name === selected;
     const color = focused ? tones.primary.onTint : colors.muted;
-    const waiting = Number(tabBarBadge ?? 0);
-    const open = (): void => {
-      const event = navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true });
-      if (!focused && !event.defaultPrevented) navigation.navigate(route.name, route.params);
-    };
     return (
       <Touchable
-        key={route.key}
+        key={name}
         role="tab"
         aria-selected={focused}
         label={waiting > 0 ? t("kit.tabWithCount", { label: title, waiting }) : title}
-        onPress={open}
+        onPress={() => onSelect(name)}
         style={wide ? [styles.sideTab, focused && styles.active] : styles.tab}
       >
         <View style={!wide && [styles.iconPill, focused && styles.active]}>
-          {tabBarIcon?.({ focused, color, size: 22 })}
+          <Icon color={color} size={22} strokeWidth={focused ? 2.25 : 1.75} />
         </View>
         <Text variant={wide ? "label" : "micro"} numberOfLines={1} style={[wide && styles.fill, { color }]}>
           {title}
@@ -86,7 +77,7 @@ export function TabBar({
         </Text>
         <ScrollView>
           <View role="tablist" style={styles.sideTabs}>
-            {tabs}
+            {buttons}
           </View>
         </ScrollView>
         {accessory}
@@ -107,7 +98,7 @@ export function TabBar({
     >
       {accessory}
       <View role="tablist" style={styles.bar}>
-        {tabs}
+        {buttons}
       </View>
     </View>
   );

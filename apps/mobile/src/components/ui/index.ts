@@ -30,7 +30,7 @@ export { Sheet } from "./Sheet";
 export { Inline, Stack } from "./Stack";
 export { EmptyState, ErrorState } from "./States";
 export { SwitchField } from "./SwitchField";
-export { TabBar, tabOptions, useTabScreenOptions } from "./TabBar";
+export { TabBar } from "./TabBar";
 export { Text } from "./Text";
 export { SearchField, TextField } from "./TextField";
 export { toast, toastError } from "./Toast";
