@@ -31,10 +31,8 @@ export function UsersScreen(): ReactNode {
                 icon={initialsOf(name)}
                 tone={active ? "primary" : "neutral"}
                 title={name}
-                detail={[email, territory].filter(Boolean).join(" · ")}
-                pill={
-                  active ? { label: t(`account.roles.${role}`) } : { label: t("admin.users.disabled"), tone: "danger" }
-                }
+                detail={`${email}\n${[t(`account.roles.${role}`), territory].filter(Boolean).join(" · ")}`}
+                pill={active ? undefined : { label: t("admin.users.disabled"), tone: "danger" }}
                 onPress={() => navigation.navigate("UserForm", { userId: id })}
               />
             )}
