@@ -40,13 +40,13 @@ export function AppNavigator(): ReactNode {
       <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
         <Stack.Screen name="Home" component={HomeTabs} />
         {menuOf(role).more.map(({ name, screen }) => (
-          <Stack.Screen key={name} name={name} getComponent={screen} layout={framed} />
+          <Stack.Screen key={name} name={name} component={screen} layout={framed} />
         ))}
         {pushed.map(([name, { screen, options, alone }]) => (
           <Stack.Screen
             key={name}
             name={name}
-            getComponent={screen as () => ComponentType}
+            component={screen as ComponentType}
             options={options}
             layout={alone ? frameFirst : framed}
           />

@@ -36,7 +36,7 @@ export function HomeTabs(): ReactNode {
       tabBar={menuBar}
     >
       {[...tabs, ...more.filter(({ name }) => wide || name === kept)].map(({ name, screen }) => (
-        <Tabs.Screen key={name} name={name} getComponent={screen} />
+        <Tabs.Screen key={name} name={name} component={screen} />
       ))}
       {!wide && <Tabs.Screen name="More" component={MoreScreen} />}
     </Tabs.Navigator>

@@ -26,8 +26,7 @@ import { VisitCorrectionScreen } from "@/screens/rep/VisitCorrectionScreen";
 import type { PushedParams, ScreenProps } from "./routes";
 
 interface PushedScreen<Name extends keyof PushedParams> {
-  /** A function, so that a screen's code first runs when it is opened. */
-  screen: () => ComponentType<ScreenProps<Name>>;
+  screen: ComponentType<ScreenProps<Name>>;
   /** Every role, unless given. */
   roles?: Role[];
   /** With no visit bar or side bar: the open visit itself, and screens that are turned toward the physician. */
@@ -37,39 +36,39 @@ interface PushedScreen<Name extends keyof PushedParams> {
 
 export const PUSHED_SCREENS: { [Name in keyof PushedParams]: PushedScreen<Name> } = {
   // Account
-  ChangePassword: { screen: () => ChangePasswordScreen },
+  ChangePassword: { screen: ChangePasswordScreen },
 
   // The visit
-  VisitBrief: { screen: () => VisitBriefScreen, roles: ["rep"] },
-  Visit: { screen: () => VisitScreen, roles: ["rep"], alone: true },
+  VisitBrief: { screen: VisitBriefScreen, roles: ["rep"] },
+  Visit: { screen: VisitScreen, roles: ["rep"], alone: true },
   // No swipe back: a signature that starts near the edge would be taken for one.
-  Signature: { screen: () => SignatureScreen, roles: ["rep"], alone: true, options: { gestureEnabled: false } },
-  VisitSummary: { screen: () => VisitSummaryScreen, roles: ["rep"] },
+  Signature: { screen: SignatureScreen, roles: ["rep"], alone: true, options: { gestureEnabled: false } },
+  VisitSummary: { screen: VisitSummaryScreen, roles: ["rep"] },
 
   // Promotions, closed visits and refused records
-  Promotion: { screen: () => PromotionScreen, alone: true },
-  VisitDetail: { screen: () => VisitDetailScreen },
-  VisitCorrection: { screen: () => VisitCorrectionScreen },
-  RefusedRecord: { screen: () => RefusedRecordScreen },
-  LogEntry: { screen: () => LogEntryScreen, roles: ["rep"] },
+  Promotion: { screen: PromotionScreen, alone: true },
+  VisitDetail: { screen: VisitDetailScreen },
+  VisitCorrection: { screen: VisitCorrectionScreen },
+  RefusedRecord: { screen: RefusedRecordScreen },
+  LogEntry: { screen: LogEntryScreen, roles: ["rep"] },
 
   // Physicians, route map and log
-  Physician: { screen: () => PhysicianScreen },
-  PhysicianForm: { screen: () => PhysicianFormScreen },
-  RouteMap: { screen: () => RouteMapScreen, roles: ["rep"] },
+  Physician: { screen: PhysicianScreen },
+  PhysicianForm: { screen: PhysicianFormScreen },
+  RouteMap: { screen: RouteMapScreen, roles: ["rep"] },
 
   // Messages and location
-  Thread: { screen: () => ThreadScreen },
+  Thread: { screen: ThreadScreen },
 
   // Supervisor
-  RouteForm: { screen: () => RouteFormScreen, roles: ["supervisor", "admin"] },
+  RouteForm: { screen: RouteFormScreen, roles: ["supervisor", "admin"] },
 
   // Administrator
-  ProductForm: { screen: () => ProductFormScreen, roles: ["admin"] },
-  PromotionForm: { screen: () => PromotionFormScreen, roles: ["admin"] },
-  UserForm: { screen: () => UserFormScreen, roles: ["admin"] },
-  ObjectiveForm: { screen: () => ObjectiveFormScreen, roles: ["admin"] },
-  RepStock: { screen: () => RepStockScreen, roles: ["admin"] },
-  Allocation: { screen: () => AllocationScreen, roles: ["admin"] },
-  Adjustment: { screen: () => AdjustmentScreen, roles: ["admin"] },
+  ProductForm: { screen: ProductFormScreen, roles: ["admin"] },
+  PromotionForm: { screen: PromotionFormScreen, roles: ["admin"] },
+  UserForm: { screen: UserFormScreen, roles: ["admin"] },
+  ObjectiveForm: { screen: ObjectiveFormScreen, roles: ["admin"] },
+  RepStock: { screen: RepStockScreen, roles: ["admin"] },
+  Allocation: { screen: AllocationScreen, roles: ["admin"] },
+  Adjustment: { screen: AdjustmentScreen, roles: ["admin"] },
 };

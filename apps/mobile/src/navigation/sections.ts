@@ -41,41 +41,41 @@ import type { SectionName } from "./routes";
 
 export interface Section {
   icon: LucideIcon;
-  screen: () => ComponentType;
+  screen: ComponentType;
   /** How many things wait there. */
   count?: Query<[], number>;
 }
 
 export const SECTIONS: Record<SectionName, Section> = {
   // The visit
-  Today: { icon: CalendarCheck, screen: () => TodayScreen },
+  Today: { icon: CalendarCheck, screen: TodayScreen },
 
   // Physicians, inventory, promotions and log
-  Inventory: { icon: Package, screen: () => InventoryScreen },
-  Promotions: { icon: Megaphone, screen: () => PromotionsScreen },
-  Log: { icon: NotebookPen, screen: () => LogScreen },
-  Physicians: { icon: Stethoscope, screen: () => PhysiciansScreen },
+  Inventory: { icon: Package, screen: InventoryScreen },
+  Promotions: { icon: Megaphone, screen: PromotionsScreen },
+  Log: { icon: NotebookPen, screen: LogScreen },
+  Physicians: { icon: Stethoscope, screen: PhysiciansScreen },
 
   // Messages
-  Messages: { icon: MessageCircle, screen: () => MessagesScreen, count: unreadCount },
+  Messages: { icon: MessageCircle, screen: MessagesScreen, count: unreadCount },
 
   // Supervisor
-  Dashboard: { icon: ChartColumn, screen: () => DashboardScreen },
-  Routes: { icon: Route, screen: () => RoutesScreen },
-  Visits: { icon: ClipboardList, screen: () => VisitsScreen },
-  Team: { icon: MapPinned, screen: () => TeamScreen },
-  TeamLog: { icon: NotebookPen, screen: () => TeamLogScreen },
-  Approvals: { icon: UserCheck, screen: () => ApprovalsScreen, count: pendingPhysicianCount },
+  Dashboard: { icon: ChartColumn, screen: DashboardScreen },
+  Routes: { icon: Route, screen: RoutesScreen },
+  Visits: { icon: ClipboardList, screen: VisitsScreen },
+  Team: { icon: MapPinned, screen: TeamScreen },
+  TeamLog: { icon: NotebookPen, screen: TeamLogScreen },
+  Approvals: { icon: UserCheck, screen: ApprovalsScreen, count: pendingPhysicianCount },
 
   // Administrator
-  Catalog: { icon: Pill, screen: () => CatalogScreen },
-  Stock: { icon: Boxes, screen: () => StockScreen },
-  Users: { icon: Users, screen: () => UsersScreen },
-  Objectives: { icon: Target, screen: () => ObjectivesScreen },
-  Integration: { icon: ArrowLeftRight, screen: () => IntegrationScreen },
+  Catalog: { icon: Pill, screen: CatalogScreen },
+  Stock: { icon: Boxes, screen: StockScreen },
+  Users: { icon: Users, screen: UsersScreen },
+  Objectives: { icon: Target, screen: ObjectivesScreen },
+  Integration: { icon: ArrowLeftRight, screen: IntegrationScreen },
 
   // Everyone
-  Settings: { icon: Settings, screen: () => SettingsScreen, count: failedCount },
+  Settings: { icon: Settings, screen: SettingsScreen, count: failedCount },
 };
 
 const TEAM: SectionName[] = ["Approvals", "Visits", "TeamLog"];
