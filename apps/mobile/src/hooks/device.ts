@@ -37,16 +37,20 @@ function deviceQuery<Args extends unknown[], Result>(
   return {
     queryKey,
     staleTime: Infinity,
-    queryFn: ({ client, signal }) =>
-      device.store.read(
+    async queryFn({ client, signal }) {
+      const refresh = client.getQueryData(queryKey) !== undefined;
+      // The write that caused a refresh may also open a screen, whose reads would otherwise find the store taken.
+      if (refresh) await new Promise((resume) => setTimeout(resume));
+      return device.store.read(
         async (db) => {
           // While it waited for its turn, its screen closed or a newer read took its place.
           if (signal.aborted) return null;
           topicsByQuery.set(hashKey(queryKey), db.topicsRead);
           return (await query(db, ...args)) ?? null;
         },
-        { refresh: client.getQueryData(queryKey) !== undefined },
-      ),
+        { refresh },
+      );
+    },
   };
 }
 

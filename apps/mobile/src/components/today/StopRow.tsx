@@ -1,6 +1,6 @@
 import type { DayStop } from "@fieldvisit/device";
 import { unitsIn } from "@fieldvisit/shared";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useUnsentPill } from "@/components/sync/recordState";
 import { Row } from "@/components/ui";
@@ -17,7 +17,7 @@ interface StopRowProps {
 }
 
 /** A stop still to make opens on its brief, the open one on the visit, and a closed one on its record. */
-export function StopRow({ stop, order, isToday }: StopRowProps): ReactNode {
+export const StopRow = memo(function StopRow({ stop, order, isToday }: StopRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const device = useDevice();
@@ -56,4 +56,4 @@ export function StopRow({ stop, order, isToday }: StopRowProps): ReactNode {
       onPress={open}
     />
   );
-}
+});
