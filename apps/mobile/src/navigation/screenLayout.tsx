@@ -5,5 +5,5 @@ function Arriving({ children }: { children: ReactNode }): ReactNode {
   return <ScreenArrived value={useDeferredValue(true, false)}>{children}</ScreenArrived>;
 }
 
-/** A new screen answers the tap with its header and main action. Its content, which costs far more, follows. */
+/** A new screen answers the tap with its header. The rest, which costs far more, follows. */
 export const frameFirst = ({ children }: { children: ReactNode }): ReactElement => <Arriving>{children}</Arriving>;

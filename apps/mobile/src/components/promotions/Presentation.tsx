@@ -40,7 +40,7 @@ export function Presentation({ promotion, onClose }: PresentationProps): ReactNo
           )}
           {showsPages && copy.status !== "ready" && pill && <Pill {...pill} />}
         </Inline>
-        {hasPages && (
+        {hasPages && arrived && (
           <IconButton
             icon={showsPages ? Info : Images}
             label={t(showsPages ? "promotions.about" : "promotions.showPages")}

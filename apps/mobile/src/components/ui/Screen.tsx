@@ -34,7 +34,7 @@ interface ScreenProps {
 /** What a navigator shows at the foot of a screen, above its main action. It may render nothing. */
 export const ScreenAccessory = createContext<ReactNode>(null);
 
-/** False while a navigator draws a new screen's first frame, which leaves the content out. */
+/** False while a navigator draws a new screen's first frame, which holds only the header. */
 export const ScreenArrived = createContext(true);
 
 function useStackBack(): (() => void) | undefined {
@@ -68,6 +68,7 @@ export function Screen({
   const bottom = aboveTabBar ? 0 : insets.bottom;
   const back = onBack === undefined ? stackBack : onBack;
   const arrived = use(ScreenArrived);
+  const accessory = use(ScreenAccessory);
   const column = [styles.column, spacious && styles.spacious];
 
   return (
@@ -109,8 +110,8 @@ export function Screen({
         ) : (
           <View style={[column, styles.fill]}>{arrived && children}</View>
         )}
-        <View style={[column, styles.accessory]}>{use(ScreenAccessory)}</View>
-        {!!footer && <View style={[column, styles.bar, styles.footer]}>{footer}</View>}
+        {arrived && <View style={[column, styles.accessory]}>{accessory}</View>}
+        {arrived && !!footer && <View style={[column, styles.bar, styles.footer]}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>
   );

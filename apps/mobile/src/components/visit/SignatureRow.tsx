@@ -1,7 +1,7 @@
 import type { VisitShelf } from "@fieldvisit/device";
 import { lacksSignature, unitsIn } from "@fieldvisit/shared";
 import Signature from "lucide-react-native/icons/signature";
-import type { ReactNode } from "react";
+import { type ReactNode, useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { Row } from "@/components/ui";
 import { useDraft } from "@/hooks/openVisit";
@@ -20,11 +20,12 @@ const TONES = { signed: "success", required: "warning", optional: "neutral" } as
 export function SignatureRow({ shelf }: { shelf: VisitShelf }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const count = useDraft((draft) => unitsIn(draft.deliveries));
   const signed = useDraft((draft) => draft.receipt !== null);
   const required = useLacksSignature(shelf);
+  // It follows taps made elsewhere, which are answered first.
+  const count = useDeferredValue(useDraft((draft) => unitsIn(draft.deliveries)));
+  const state = useDeferredValue(signed ? "signed" : required ? "required" : "optional");
   if (count === 0) return null;
-  const state = signed ? "signed" : required ? "required" : "optional";
   return (
     <Row
       icon={Signature}
