@@ -33,9 +33,7 @@ export class Device implements VisitTools {
     await migrate(sql);
     const { user } = api.session;
     const store = new Store(sql, user.id);
-    const [checkpoint, draft] = await store.read(
-      async (db) => [await loadCheckpoint(db), await loadDraft(db)] as const,
-    );
+    const [checkpoint, draft] = await store.read((db) => Promise.all([loadCheckpoint(db), loadDraft(db)]));
     if (!checkpoint.cursor && !checkpoint.staging) await store.write((db) => db.put("users", [user]));
     return new Device(store, api, newId, checkpoint, draft);
   }

@@ -37,10 +37,8 @@ function deviceQuery<Args extends unknown[], Result>(
   return {
     queryKey,
     staleTime: Infinity,
-    async queryFn({ client, signal }) {
+    queryFn({ client, signal }) {
       const refresh = client.getQueryData(queryKey) !== undefined;
-      // The write that caused a refresh may also open a screen, whose reads would otherwise find the store taken.
-      if (refresh) await new Promise((resume) => setTimeout(resume));
       return device.store.read(
         async (db) => {
           // While it waited for its turn, its screen closed or a newer read took its place.

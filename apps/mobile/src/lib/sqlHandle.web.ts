@@ -6,16 +6,17 @@ import type { SQLiteDatabase, SQLiteStatement } from "expo-sqlite";
  * trip waits for a turn on the main thread. The app's SQL holds no values, so there are only so many statements.
  */
 export function handleOf(database: SQLiteDatabase): SqlHandle {
-  const prepared = new Map<string, SQLiteStatement>();
+  // A statement has one cursor, so reads that overlap take one each.
+  const idle = new Map<string, SQLiteStatement[]>();
 
   async function execute<Row>(sql: string, params: SqlValue[]): Promise<Row[]> {
-    const statement = prepared.get(sql) ?? (await database.prepareAsync(sql));
-    prepared.set(sql, statement);
+    const statement = idle.get(sql)?.pop() ?? (await database.prepareAsync(sql));
     try {
-      return await (await statement.executeAsync<Row>(params)).getAllAsync();
+      const rows = await (await statement.executeAsync<Row>(params)).getAllAsync();
+      idle.set(sql, [...(idle.get(sql) ?? []), statement]);
+      return rows;
     } catch (error) {
       // A statement that failed reports the same failure when it is next reset, or finalized.
-      prepared.delete(sql);
       await statement.finalizeAsync().catch(() => undefined);
       throw error;
     }
@@ -26,7 +27,7 @@ export function handleOf(database: SQLiteDatabase): SqlHandle {
     runAsync: execute,
     getAllAsync: execute,
     async closeAsync() {
-      for (const statement of prepared.values()) await statement.finalizeAsync();
+      for (const statement of [...idle.values()].flat()) await statement.finalizeAsync();
       await database.closeAsync();
     },
   };

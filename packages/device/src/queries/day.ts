@@ -26,8 +26,10 @@ export interface DayPlan {
 
 /** The signed-in representative's route and visits on a day. Statuses follow the device's visits, sent or not. */
 export async function dayPlan(db: Reader, day: string): Promise<DayPlan> {
-  const [route] = await db.list("routes", "WHERE day = ? AND rep_id = ?", day, db.userId);
-  const visits = await db.list("visits", "WHERE rep_id = ? AND day = ? ORDER BY started_at", db.userId, day);
+  const [[route], visits] = await Promise.all([
+    db.list("routes", "WHERE day = ? AND rep_id = ?", day, db.userId),
+    db.list("visits", "WHERE rep_id = ? AND day = ? ORDER BY started_at", db.userId, day),
+  ]);
   const planned = route?.stops.map((stop) => stop.physicianId) ?? [];
   const everyone = [...new Set([...planned, ...visits.map((visit) => visit.physicianId)])];
   const physicians = await db.byId("physicians", everyone);
@@ -51,8 +53,7 @@ export async function objectivesOn(db: Reader, day: string): Promise<ObjectivePr
     db.userId,
     day,
   );
-  const progress: ObjectiveProgress[] = [];
-  for (const objective of objectives) {
+  const progressOf = async (objective: Objective): Promise<ObjectiveProgress> => {
     const tallies = await db.rows<VisitTally>(
       ["visits"],
       `SELECT physician_id AS physicianId, status, doc ->> 'outcome' AS outcome,
@@ -60,7 +61,7 @@ export async function objectivesOn(db: Reader, day: string): Promise<ObjectivePr
        FROM visits WHERE rep_id = ? AND day BETWEEN ? AND ?`,
       ...[db.userId, objective.periodStart, objective.periodEnd],
     );
-    progress.push({ ...objective, achieved: achievement(objective.metric, tallies) });
-  }
-  return progress;
+    return { ...objective, achieved: achievement(objective.metric, tallies) };
+  };
+  return Promise.all(objectives.map(progressOf));
 }

@@ -28,12 +28,14 @@ export interface VisitShelf {
 }
 
 export async function visitShelf(db: Reader, day: string): Promise<VisitShelf> {
-  const products = await db.list("products", "ORDER BY doc ->> 'name' COLLATE NOCASE, doc ->> 'presentation'");
+  const [products, lots, promotions] = await Promise.all([
+    db.list("products", "ORDER BY doc ->> 'name' COLLATE NOCASE, doc ->> 'presentation'"),
+    db.list("lots", "WHERE rep_id = ? ORDER BY doc ->> 'expiry', doc ->> 'lot'", db.userId),
+    promotionsOn(db, day),
+  ]);
   const shelf = new Map(products.map((product): [string, ShelfProduct] => [product.id, { ...product, lots: [] }]));
-  for (const lot of await db.list("lots", "WHERE rep_id = ? ORDER BY doc ->> 'expiry', doc ->> 'lot'", db.userId)) {
-    shelf.get(lot.productId)?.lots.push({ ...lot, qtyOnHand: Math.max(0, lot.qtyOnHand) });
-  }
-  return { products: [...shelf.values()], promotions: await promotionsOn(db, day) };
+  for (const lot of lots) shelf.get(lot.productId)?.lots.push({ ...lot, qtyOnHand: Math.max(0, lot.qtyOnHand) });
+  return { products: [...shelf.values()], promotions };
 }
 
 /** What to know before walking in. */
@@ -52,33 +54,36 @@ export interface VisitBrief {
 const OWN_VISITS = "physician_id = ? AND +visits.rep_id = ?";
 
 export async function visitBrief(db: Reader, physicianId: string, day: string): Promise<VisitBrief | undefined> {
-  const physician = await db.get("physicians", physicianId);
-  if (!physician) return undefined;
   const own = [physicianId, db.userId];
   const latest = async (condition: string): Promise<Visit | undefined> =>
     (await db.list("visits", `WHERE ${OWN_VISITS} AND ${condition} ORDER BY started_at DESC LIMIT 1`, ...own))[0];
 
-  const lastMeeting = await latest("doc ->> 'outcome' <> 'absent'");
-  const lastClosed = await latest("status <> 'in_progress'");
-  const samplesThisYear = await db.rows<VisitBrief["samplesThisYear"][number]>(
-    ["visits", "lots", "products"],
-    `SELECT lots.doc ->> 'productId' AS productId, products.doc ->> 'name' AS name, sum(line.value ->> 'qty') AS units
-     FROM visits, json_each(visits.doc, '$.deliveries') line
-     JOIN lots ON lots.id = line.value ->> 'stockLotId' LEFT JOIN products ON products.id = lots.doc ->> 'productId'
-     WHERE ${OWN_VISITS} AND visits.day >= ? GROUP BY productId ORDER BY units DESC, name`,
-    ...[...own, `${day.slice(0, 4)}-01-01`],
-  );
-  const shown = await db.rows<{ id: string }>(
-    ["visits"],
-    `SELECT DISTINCT shown.value AS id FROM visits, json_each(visits.doc, '$.promotionIds') shown WHERE ${OWN_VISITS}`,
-    ...own,
-  );
+  const [physician, lastMeeting, lastClosed, samplesThisYear, shown, running] = await Promise.all([
+    db.get("physicians", physicianId),
+    latest("doc ->> 'outcome' <> 'absent'"),
+    latest("status <> 'in_progress'"),
+    db.rows<VisitBrief["samplesThisYear"][number]>(
+      ["visits", "lots", "products"],
+      `SELECT lots.doc ->> 'productId' AS productId, products.doc ->> 'name' AS name, sum(line.value ->> 'qty') AS units
+       FROM visits, json_each(visits.doc, '$.deliveries') line
+       JOIN lots ON lots.id = line.value ->> 'stockLotId' LEFT JOIN products ON products.id = lots.doc ->> 'productId'
+       WHERE ${OWN_VISITS} AND visits.day >= ? GROUP BY productId ORDER BY units DESC, name`,
+      ...[...own, `${day.slice(0, 4)}-01-01`],
+    ),
+    db.rows<{ id: string }>(
+      ["visits"],
+      `SELECT DISTINCT shown.value AS id FROM visits, json_each(visits.doc, '$.promotionIds') shown WHERE ${OWN_VISITS}`,
+      ...own,
+    ),
+    promotionsOn(db, day),
+  ]);
+  if (!physician) return undefined;
   return {
     physician,
     lastMeeting,
     lastAttempt: lastClosed?.id === lastMeeting?.id ? undefined : lastClosed,
     samplesThisYear,
-    newPromotions: (await promotionsOn(db, day)).filter((promotion) => !shown.some(({ id }) => id === promotion.id)),
+    newPromotions: running.filter((promotion) => !shown.some(({ id }) => id === promotion.id)),
   };
 }
 

@@ -1,4 +1,4 @@
-import { Mutex } from "async-mutex";
+import { Semaphore } from "async-mutex";
 import type { SqlHandle } from "../ports";
 import { Reader, type Topic } from "./Reader";
 import { Writer } from "./Writer";
@@ -13,9 +13,22 @@ interface WriteOptions {
   flush: boolean;
 }
 
-/** All access goes through one lock: overlapping transactions on one expo-sqlite connection are not atomic. */
+const SEATS = 16;
+
+/**
+ * How many of the lock's seats each kind of work takes, and its priority. Reads overlap, since most of their time is
+ * spent waiting for SQLite's thread. Refreshes go one at a time, and leave seats for what a screen is waiting for.
+ */
+const TURNS = {
+  write: [SEATS, 1],
+  read: [1, 0],
+  refresh: [SEATS / 2 + 1, -1],
+  close: [SEATS, 0],
+} as const;
+
+/** A write has the store to itself: on one expo-sqlite connection, anything beside it would join its transaction. */
 export class Store {
-  private readonly lock = new Mutex();
+  private readonly lock = new Semaphore(SEATS);
   private readonly listeners = new Set<ChangeListener>();
 
   constructor(
@@ -25,7 +38,7 @@ export class Store {
 
   /** A `refresh` of what a screen already shows gives way to a read that a screen is waiting for. */
   read<Result>(query: (db: Reader) => Promise<Result>, { refresh = false } = {}): Promise<Result> {
-    return this.lock.runExclusive(() => query(new Reader(this.sql, this.userId)), refresh ? -1 : 0);
+    return this.inTurn(refresh ? "refresh" : "read", () => query(new Reader(this.sql, this.userId)));
   }
 
   /** Goes ahead of waiting reads, which would otherwise be stale as soon as they were answered. */
@@ -34,7 +47,7 @@ export class Store {
     options: WriteOptions = { flush: true },
   ): Promise<Result> {
     const writer = new Writer(this.sql, this.userId);
-    const result = await this.lock.runExclusive(() => this.inTransaction(() => change(writer), options), 1);
+    const result = await this.inTurn("write", () => this.inTransaction(() => change(writer), options));
     if (writer.topicsChanged.size > 0) for (const listener of this.listeners) listener(writer.topicsChanged);
     return result;
   }
@@ -45,7 +58,12 @@ export class Store {
   }
 
   close(): Promise<void> {
-    return this.lock.runExclusive(() => this.sql.closeAsync());
+    return this.inTurn("close", () => this.sql.closeAsync());
+  }
+
+  private inTurn<Result>(kind: keyof typeof TURNS, work: () => Promise<Result>): Promise<Result> {
+    const [seats, priority] = TURNS[kind];
+    return this.lock.runExclusive(work, seats, priority);
   }
 
   private async inTransaction<Result>(work: () => Promise<Result>, { flush }: WriteOptions): Promise<Result> {
