@@ -1,10 +1,10 @@
 import type { Page } from "@playwright/test";
-import { button, openSection, shown, signIn, submitSignIn } from "./support/app";
+import { button, inFront, openSection, shown, signIn, submitSignIn } from "./support/app";
 import { CLINIC, type Person } from "./support/company";
 import { expect, test } from "./support/fixtures";
 import { setHidden } from "./support/live";
 
-const shift = (page: Page) => page.getByTestId("shift").filter({ visible: true });
+const shift = (page: Page) => inFront(page.getByTestId("shift"));
 const latitudes = async (supervisor: Person) =>
   (await supervisor.call("/team/positions")).positions.map(({ lat }: { lat: number }) => lat);
 

@@ -1,13 +1,18 @@
 import { readFile } from "node:fs/promises";
-import { expect, type Page } from "@playwright/test";
+import { expect, type Locator, type Page } from "@playwright/test";
 import type { Person } from "./company";
 
 export const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name, exact: true });
 
-/** Screens under the top one stay in the page, hidden, so text is looked for among what shows. */
-export const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
+/** Covered screens stay in the page. The one just beneath is transparent, which Playwright counts as visible. */
+export const inFront = (locator: Locator) =>
+  locator
+    .filter({ visible: true })
+    .and(locator.page().locator(":not([data-screen][aria-hidden=true] *):not([inert] *)"));
 
-export const badge = (page: Page) => page.getByTestId("connection-badge").filter({ visible: true });
+export const shown = (page: Page, text: string | RegExp) => inFront(page.getByText(text));
+
+export const badge = (page: Page) => inFront(page.getByTestId("connection-badge"));
 
 export async function submitSignIn(page: Page, email: string, password: string) {
   await page.getByLabel("Company e-mail").fill(email);

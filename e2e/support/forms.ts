@@ -1,8 +1,8 @@
 import { expect, type Page } from "@playwright/test";
-import { button } from "./app";
+import { button, inFront } from "./app";
 
 export const input = (page: Page, label: string) =>
-  page.getByLabel(label, { exact: true }).and(page.locator("input, textarea")).filter({ visible: true });
+  inFront(page.getByLabel(label, { exact: true }).and(page.locator("input, textarea")));
 
 /** Types into text, number and date fields, by label. */
 export async function fill(page: Page, values: Record<string, string>) {

@@ -13,12 +13,13 @@
     <style>
       html {
         --focus: #0369a1;
-        background: #f0f9ff;
+        --ground: #f0f9ff;
+        background: var(--ground);
       }
       @media (prefers-color-scheme: dark) {
         html {
           --focus: #38bdf8;
-          background: #020617;
+          --ground: #020617;
         }
       }
       html,
@@ -48,12 +49,29 @@
       [data-testid="sheet-frame"] > div {
         overflow: clip !important;
       }
-      /* A covered screen keeps its layout, so going back to it costs only a paint. It stays unseen and out of reach. */
+      /* A tab that was left keeps its layout, so going back to it costs only a paint. It is unseen and out of reach. */
       @supports (content-visibility: hidden) {
         [aria-hidden="true"][style*="display: none"] {
           display: flex !important;
           content-visibility: hidden;
         }
+      }
+      [data-screen] {
+        position: absolute;
+        inset: 0;
+        display: flex;
+        flex-direction: column;
+        contain: strict;
+        will-change: opacity;
+        background: var(--ground);
+      }
+      /* It stays painted, unseen, so that Back has nothing to draw. */
+      [data-screen="beneath"] {
+        opacity: 0;
+      }
+      [data-screen="away"] {
+        visibility: hidden;
+        content-visibility: hidden;
       }
       [data-pressable] {
         touch-action: manipulation;

@@ -1,9 +1,9 @@
 import { NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
-import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ComponentType, ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useDevice, useMe } from "@/hooks/device";
 import { useIsWide, useNavigationTheme } from "@/theme";
+import { createStack } from "./createStack";
 import { HomeTabs } from "./HomeTabs";
 import { linking } from "./linking";
 import { menuOf } from "./menu";
@@ -12,7 +12,7 @@ import { PUSHED_SCREENS } from "./pushedScreens";
 import type { RootParams } from "./routes";
 import { frameFirst } from "./screenLayout";
 
-const Stack = createNativeStackNavigator();
+const Stack = createStack();
 
 const framed = (screen: { children: ReactNode }): ReactElement => <PushedFrame>{frameFirst(screen)}</PushedFrame>;
 
