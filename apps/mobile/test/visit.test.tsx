@@ -61,6 +61,17 @@ test("a visit made offline survives a restart, and reaches the server once", asy
   expect(lots).toMatchObject([{ qtyOnHand: 8 }]);
 });
 
+test("Today is up to date as soon as a swipe back starts to uncover it", async () => {
+  await repOnRoute();
+  await start();
+  await press("Interested", "radio");
+  await press("End visit");
+  await see("The server has this record.");
+  const covered = { includeHiddenElements: true };
+  fireEvent(screen.getByText("0 of 1 completed", covered), "willAppear");
+  expect(await screen.findByText("1 of 1 completed", covered)).toBeTruthy();
+});
+
 test("denied permission blocks the visit and opens the settings, and allowing it there starts it", async () => {
   const allowed = phone.locationPermission;
   phone.locationPermission = { granted: false, status: "denied" };

@@ -1,23 +1,38 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import type { ReactNode, Ref } from "react";
+import { type ReactNode, type Ref, use, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { space } from "@/theme";
+import { ScreenInView } from "./Screen";
 
 const Gap = (): ReactNode => <View style={styles.gap} />;
 
+/** Out of view, the value stays as it was last seen. */
+function useLastSeen<Value>(value: Value): Value {
+  const [seen, setSeen] = useState(value);
+  if (use(ScreenInView) && seen !== value) setSeen(value);
+  return seen;
+}
+
 /** A FlashList with the screen's margins and a gap between rows. Use it in `<Screen scroll={false}>`. */
-export function List<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }): ReactNode {
+export function List<Item>(latest: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }): ReactNode {
+  // Each render measures every row, which would hold up the taps on the screen in front.
+  const props = useLastSeen(latest);
+  const [scrolled, setScrolled] = useState(false);
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"
-      // A browser's default is twice a phone's, and every row drawn ahead delays the screen.
-      drawDistance={250}
+      // Every row drawn ahead delays the screen, so few are until it is scrolled.
+      drawDistance={scrolled ? 250 : 50}
       ItemSeparatorComponent={Gap}
       contentContainerStyle={styles.content}
       ListHeaderComponentStyle={props.ListHeaderComponent ? styles.header : undefined}
       // On by default, which would hide rows that a search or a sync puts at the top.
       maintainVisibleContentPosition={{ disabled: true }}
       {...props}
+      onScroll={(event) => {
+        setScrolled(true);
+        props.onScroll?.(event);
+      }}
     />
   );
 }
