@@ -3,6 +3,7 @@ import type { User } from "@fieldvisit/shared";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { type ReactNode, useLayoutEffect, useState } from "react";
 import { ErrorState, Screen } from "@/components/ui";
+import { useOpeningAgendaRead } from "@/hooks/agenda";
 import { createQueryClient, DeviceContext, followDevice, useDeviceQuery, UserContext } from "@/hooks/device";
 import { useMaterialDownloads } from "@/hooks/materials";
 import { useAutomaticSync, useSyncStatus } from "@/hooks/sync";
@@ -16,10 +17,14 @@ function Workspace(): ReactNode {
   useAutomaticSync();
   const me = useDeviceQuery(signedInUser);
   const explained = useDeviceQuery(isSharingExplained);
+  // Begun with the navigator's first render, each step of this read would wait behind it.
+  const agendaRead = useOpeningAgendaRead();
   useMaterialDownloads(me.data?.role === "rep");
   const hasSynced = useSyncStatus((status) => status.checkpoint.lastSyncAt !== undefined);
   if (!hasSynced) return <FirstSyncScreen />;
-  if (!me.data) return <Screen>{me.error && <ErrorState error={me.error} onRetry={() => void me.refetch()} />}</Screen>;
+  if (!me.data || !agendaRead) {
+    return <Screen>{me.error && <ErrorState error={me.error} onRetry={() => void me.refetch()} />}</Screen>;
+  }
   if (me.data.role === "rep" && !explained.data) return explained.isPending ? <Screen /> : <SharingIntroScreen />;
   return (
     <UserContext value={me.data}>

@@ -1,6 +1,5 @@
-import { type DayPlan, dayPlan, type ObjectiveProgress, objectivesOn, type Reader } from "@fieldvisit/device";
 import { shiftDay } from "@fieldvisit/shared";
-import { type ReactNode, useDeferredValue, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ShiftRow } from "@/components/sharing/ShiftRow";
 import { ConnectionBadge } from "@/components/sync/ConnectionBadge";
@@ -12,24 +11,10 @@ import { completedCount } from "@/components/today/stops";
 import { TodayHero } from "@/components/today/TodayHero";
 import { TodayNotices } from "@/components/today/TodayNotices";
 import { QueryView, Screen, Section } from "@/components/ui";
-import { useDeviceSearch } from "@/hooks/device";
+import { useAgenda } from "@/hooks/agenda";
 import { useToday } from "@/hooks/time";
 import { formatDay } from "@/i18n";
 import { useAppNavigation } from "@/navigation/routes";
-
-interface Agenda {
-  day: string;
-  plan: DayPlan;
-  /** The one for the hero: the shortest that counts visits, or else the shortest. */
-  main: ObjectiveProgress | undefined;
-  others: ObjectiveProgress[];
-}
-
-async function agendaOn(db: Reader, day: string): Promise<Agenda> {
-  const objectives = await objectivesOn(db, day);
-  const main = objectives.find(({ metric }) => metric === "visits") ?? objectives[0];
-  return { day, plan: await dayPlan(db, day), main, others: objectives.filter((objective) => objective !== main) };
-}
 
 export function TodayScreen(): ReactNode {
   const { t } = useTranslation();
@@ -37,9 +22,7 @@ export function TodayScreen(): ReactNode {
   const today = useToday();
   const [offset, setOffset] = useState(0);
   const wanted = shiftDay(today, offset);
-  const { data, error, refetch } = useDeviceSearch(agendaOn, wanted);
-  // A visit changes Today while it covers it, and its taps must not wait for that.
-  const agenda = useDeferredValue(data);
+  const query = useAgenda(wanted);
   return (
     <Screen
       title={offset === 0 ? t("sections.Today") : formatDay(wanted, "short")}
@@ -51,7 +34,7 @@ export function TodayScreen(): ReactNode {
         </>
       }
     >
-      <QueryView inset query={{ data: agenda, error, refetch }}>
+      <QueryView inset query={query}>
         {({ day, plan, main, others }) => (
           <StopList
             plan={plan}
