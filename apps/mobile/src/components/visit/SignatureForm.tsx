@@ -1,5 +1,5 @@
 import { receiptSchema } from "@fieldvisit/shared";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Notice, Screen, Section, Text, TextField } from "@/components/ui";
 import { useDevice } from "@/hooks/device";
@@ -16,6 +16,8 @@ export function SignatureForm({ physicianName }: { physicianName: string }): Rea
   const navigation = useAppNavigation();
   const { visit } = useDevice();
   const { localDate, deliveries, receipt } = useDraft((draft) => draft);
+  // The main action answers the tap, and the page follows it.
+  const signed = useDeferredValue(receipt);
   const [signerName, setSignerName] = useState(receipt?.signerName ?? physicianName);
   const [path, setPath] = useState("");
   const [tried, setTried] = useState(false);
@@ -32,48 +34,44 @@ export function SignatureForm({ physicianName }: { physicianName: string }): Rea
     setTried(!data);
     if (!data) return;
     haptics.success();
-    setPath("");
     visit.edit((draft) => ({ ...draft, receipt: data }));
   };
   const leave = (): void => navigation.popTo("Visit", undefined, { merge: true });
-  // The key keeps it mounted when the page around it changes.
-  const card = <ReceiptCard key="receipt" {...{ physicianName, deliveries, receipt }} day={localDate} />;
-  const title = t("visit.signature.title");
+  const signAgain = (): void => {
+    setPath("");
+    visit.edit((draft) => ({ ...draft, receipt: null }));
+  };
+  const action = receipt
+    ? { label: t("common.done"), onPress: leave }
+    : { label: t("visit.signature.confirm"), onPress: confirm };
 
-  if (receipt) {
-    return (
-      <Screen title={title} onBack={null} footer={<Button large label={t("common.done")} onPress={leave} />}>
-        <Notice tone="success" title={t("visit.signature.thanks")} message={t("visit.signature.handBack")} />
-        {card}
-        <Button
-          variant="plain"
-          label={t("visit.signature.again")}
-          onPress={() => visit.edit((draft) => ({ ...draft, receipt: null }))}
-        />
-      </Screen>
-    );
-  }
   return (
-    <Screen
-      title={title}
-      onBack={leave}
-      footer={<Button large label={t("visit.signature.confirm")} onPress={confirm} />}
-    >
-      {card}
-      <TextField
-        label={t("visit.signature.name")}
-        value={signerName}
-        onChange={setSignerName}
-        error={errorOf("signerName")}
-      />
-      <Section title={t("visit.signature.heading")} action={{ label: t("common.clear"), onPress: () => setPath("") }}>
-        {!!errorOf("path") && (
-          <Text role="alert" variant="label" tone="danger">
-            {errorOf("path")}
-          </Text>
-        )}
-        <SignaturePad path={path} onChange={setPath} />
-      </Section>
+    <Screen title={t("visit.signature.title")} onBack={receipt ? null : leave} footer={<Button large {...action} />}>
+      {signed && <Notice tone="success" title={t("visit.signature.thanks")} message={t("visit.signature.handBack")} />}
+      <ReceiptCard {...{ physicianName, deliveries }} receipt={signed} day={localDate} />
+      {signed ? (
+        <Button variant="plain" label={t("visit.signature.again")} onPress={signAgain} />
+      ) : (
+        <>
+          <TextField
+            label={t("visit.signature.name")}
+            value={signerName}
+            onChange={setSignerName}
+            error={errorOf("signerName")}
+          />
+          <Section
+            title={t("visit.signature.heading")}
+            action={{ label: t("common.clear"), onPress: () => setPath("") }}
+          >
+            {!!errorOf("path") && (
+              <Text role="alert" variant="label" tone="danger">
+                {errorOf("path")}
+              </Text>
+            )}
+            <SignaturePad path={path} onChange={setPath} />
+          </Section>
+        </>
+      )}
     </Screen>
   );
 }
