@@ -35,6 +35,18 @@ test("the browser's Back and Reload ask before typed text is lost", async ({ pag
   await expect(input(page, "Name")).toHaveValue("Half typed");
 });
 
+test("the browser's Back leaves no sheet over the screen that it returns to", async ({ page, company }) => {
+  const { rep } = await company.team();
+  await company.physician("Dr. Listed Sample");
+  await signIn(page, rep);
+  await openSection(page, "Physicians");
+  await button(page, /^Specialty/).click();
+  await expect(page.getByRole("dialog")).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole("dialog")).toBeHidden();
+  await expect(heading(page, "Today")).toBeVisible();
+});
+
 test("a promoted representative gets the supervisor's screens without signing in again", async ({ page, company }) => {
   const { rep } = await company.team();
   await signIn(page, rep);

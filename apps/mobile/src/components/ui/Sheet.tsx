@@ -1,6 +1,7 @@
 import BottomSheet, { BottomSheetView, type BottomSheetBackgroundProps } from "@gorhom/bottom-sheet";
+import { NavigationContext } from "@react-navigation/native";
 import X from "lucide-react-native/icons/x";
-import { useDeferredValue, useId, useRef, useState, type ReactNode } from "react";
+import { use, useDeferredValue, useEffect, useId, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, Platform, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -17,7 +18,7 @@ import { Text } from "./Text";
 interface SheetProps {
   open: boolean;
   title: string;
-  /** Asked for by the close button, the scrim, a drag down, Escape and Android's back. */
+  /** Asked for by the close button, the scrim, a drag down, Escape, Android's back and leaving the screen. */
   onClose: () => void;
   /** Stays under the title: a search field. */
   toolbar?: ReactNode;
@@ -43,6 +44,9 @@ function SheetWindow(panel: Omit<SheetProps, "open">): ReactNode {
   const hidden = useIsCovered(id) && Platform.OS === "web";
   // The scrim answers the tap at once; the panel, which costs far more to mount, follows it.
   const ready = useDeferredValue(true, false);
+  const navigation = use(NavigationContext);
+  // A browser's Back and Forward change the screen under a sheet.
+  useEffect(() => navigation?.addListener("blur", panel.onClose), [navigation, panel.onClose]);
   return (
     <ModalWindow aria-label={panel.title} aria-hidden={hidden} onRequestClose={panel.onClose}>
       <ThemeContext value={theme}>
