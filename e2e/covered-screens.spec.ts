@@ -39,12 +39,15 @@ test("a physician who is signing can neither see nor reach the screens beneath",
   expect(await screensInReach(page)).toEqual(["Visit"]);
 });
 
-test("a list shows what changed while it was covered", async ({ page, company }) => {
+test("Today shows the open visit on returning, and the closed one before that", async ({ page, company }) => {
   const { rep } = await repOnRoute(company);
   await signIn(page, rep);
   await startVisit(page);
-  await handOver(page, 1);
+  await page.goBack();
+  await button(page, /^Dr. Ada Sample.*In progress/).click();
   await endVisit(page);
+  // A quick tap after Back must not find the finished stop's Start.
+  await expect(page.getByText("Route finished")).toBeAttached();
   await page.goBack();
   await expect(button(page, /^Dr. Ada Sample.*Completed/)).toBeVisible();
   await expect(shown(page, "1 of 1 completed")).toBeVisible();

@@ -1,11 +1,14 @@
+import { useIsFocused } from "@react-navigation/native";
 import { type ReactElement, type ReactNode, useDeferredValue } from "react";
-import { ScreenArrived, ScreenInView } from "@/components/ui";
-import { useInView } from "./inView";
+import { ScreenArrived, ScreenPaused } from "@/components/ui";
+import { useOpenVisit } from "@/hooks/openVisit";
 
 function Arriving({ children }: { children: ReactNode }): ReactNode {
+  const covered = !useIsFocused();
+  const paused = useOpenVisit(({ draft }) => covered && draft !== null);
   return (
     <ScreenArrived value={useDeferredValue(true, false)}>
-      <ScreenInView value={useDeferredValue(useInView())}>{children}</ScreenInView>
+      <ScreenPaused value={useDeferredValue(paused)}>{children}</ScreenPaused>
     </ScreenArrived>
   );
 }

@@ -2,20 +2,20 @@ import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flas
 import { type ReactNode, type Ref, use, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { space } from "@/theme";
-import { ScreenInView } from "./Screen";
+import { ScreenPaused } from "./Screen";
 
 const Gap = (): ReactNode => <View style={styles.gap} />;
 
-/** Out of view, the value stays as it was last seen. */
+/** On a paused screen, the value stays as it was last seen. */
 function useLastSeen<Value>(value: Value): Value {
   const [seen, setSeen] = useState(value);
-  if (use(ScreenInView) && seen !== value) setSeen(value);
+  if (!use(ScreenPaused) && seen !== value) setSeen(value);
   return seen;
 }
 
 /** A FlashList with the screen's margins and a gap between rows. Use it in `<Screen scroll={false}>`. */
 export function List<Item>(latest: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }): ReactNode {
-  // Each render measures every row, which would hold up the taps on the screen in front.
+  // Each render measures every row, which would hold up the visit's taps.
   const props = useLastSeen(latest);
   const [scrolled, setScrolled] = useState(false);
   return (

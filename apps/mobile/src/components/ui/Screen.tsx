@@ -37,8 +37,8 @@ export const ScreenAccessory = createContext<ReactNode>(null);
 /** False while a navigator draws a new screen's first frame, which holds only the header. */
 export const ScreenArrived = createContext(true);
 
-/** False while a screen is under another, or is a tab that was left. It follows a frame behind the navigator. */
-export const ScreenInView = createContext(true);
+/** True while a visit is open and the screen is out of view. It follows a frame behind the navigator. */
+export const ScreenPaused = createContext(false);
 
 function useStackBack(): (() => void) | undefined {
   const navigation = use(NavigationContext);

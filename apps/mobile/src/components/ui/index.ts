@@ -22,7 +22,7 @@ export { QueryView } from "./QueryView";
 export { ReorderList } from "./ReorderList";
 export { RecordLoader } from "./RecordLoader";
 export { Row } from "./Row";
-export { Screen, ScreenAccessory, ScreenArrived, ScreenInView } from "./Screen";
+export { Screen, ScreenAccessory, ScreenArrived, ScreenPaused } from "./Screen";
 export { Section } from "./Section";
 export { Segmented } from "./Segmented";
 export { MultiSelectField, SelectField } from "./SelectField";

@@ -1,5 +1,5 @@
 import { shiftDay } from "@fieldvisit/shared";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ShiftRow } from "@/components/sharing/ShiftRow";
 import { ConnectionBadge } from "@/components/sync/ConnectionBadge";
@@ -22,7 +22,9 @@ export function TodayScreen(): ReactNode {
   const today = useToday();
   const [offset, setOffset] = useState(0);
   const wanted = shiftDay(today, offset);
-  const query = useAgenda(wanted);
+  const { data, error, refetch } = useAgenda(wanted);
+  // Closing a visit changes Today under the summary, whose taps must not wait for that.
+  const agenda = useDeferredValue(data);
   return (
     <Screen
       title={offset === 0 ? t("sections.Today") : formatDay(wanted, "short")}
@@ -34,7 +36,7 @@ export function TodayScreen(): ReactNode {
         </>
       }
     >
-      <QueryView inset query={query}>
+      <QueryView inset query={{ data: agenda, error, refetch }}>
         {({ day, plan, main, others }) => (
           <StopList
             plan={plan}
