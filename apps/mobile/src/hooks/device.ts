@@ -27,7 +27,7 @@ const queryIds = new Map<unknown, number>();
 const topicsByQuery = new Map<string, ReadonlySet<Topic>>();
 
 /** `query` must be a module-level function, and `args` plain JSON. */
-function deviceQuery<Args extends unknown[], Result>(
+export function deviceQuery<Args extends unknown[], Result>(
   device: Device,
   query: Query<Args, Result>,
   ...args: Args

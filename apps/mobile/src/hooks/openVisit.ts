@@ -1,11 +1,9 @@
 import type { OpenVisitState, VisitDraft } from "@fieldvisit/device";
 import { isLeftOpen } from "@fieldvisit/shared";
-import { CommonActions } from "@react-navigation/native";
 import { createContext, use, useCallback } from "react";
 import { type StoreApi, useStore } from "zustand";
 import { toastError } from "@/components/ui";
 import { haptics } from "@/lib/haptics";
-import type { AppNavigation } from "@/navigation/routes";
 import { useDevice } from "./device";
 import { useClock } from "./time";
 
@@ -36,17 +34,5 @@ export function useIsLeftOpen(startedAt: string): boolean {
   return useClock(
     useCallback(() => isLeftOpen(startedAt, new Date().toISOString()), [startedAt]),
     10_000,
-  );
-}
-
-/** The summary takes the place of the brief and the visit, so that Back leads to the tabs. */
-export function showSummary(navigation: AppNavigation, visitId: string): void {
-  haptics.success();
-  navigation.dispatch((state) =>
-    CommonActions.reset({
-      ...state,
-      index: 1,
-      routes: [...state.routes.slice(0, 1), { name: "VisitSummary", params: { visitId } }],
-    }),
   );
 }

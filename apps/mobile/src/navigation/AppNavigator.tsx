@@ -10,11 +10,12 @@ import { menuOf } from "./menu";
 import { PushedFrame } from "./PushedFrame";
 import { PUSHED_SCREENS } from "./pushedScreens";
 import type { RootParams } from "./routes";
-import { frameFirst } from "./screenLayout";
+import { frameFirst, pausable } from "./screenLayout";
 
 const Stack = createStack();
 
-const framed = (screen: { children: ReactNode }): ReactElement => <PushedFrame>{frameFirst(screen)}</PushedFrame>;
+const framed = (screen: { children: ReactNode }): ReactElement =>
+  pausable({ children: <PushedFrame>{frameFirst(screen)}</PushedFrame> });
 
 export function AppNavigator(): ReactNode {
   const { t } = useTranslation();
@@ -38,7 +39,7 @@ export function AppNavigator(): ReactNode {
       documentTitle={{ formatter: () => t("common.appName") }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
-        <Stack.Screen name="Home" component={HomeTabs} />
+        <Stack.Screen name="Home" component={HomeTabs} layout={pausable} />
         {menuOf(role).more.map(({ name, screen }) => (
           <Stack.Screen key={name} name={name} component={screen} layout={framed} />
         ))}

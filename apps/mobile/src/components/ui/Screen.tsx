@@ -37,7 +37,7 @@ export const ScreenAccessory = createContext<ReactNode>(null);
 /** False while a navigator draws a new screen's first frame, which holds only the header. */
 export const ScreenArrived = createContext(true);
 
-/** True while a visit is open and the screen is out of view. It follows a frame behind the navigator. */
+/** True while the visit covers the screen. It follows a frame behind the navigator. */
 export const ScreenPaused = createContext(false);
 
 function useStackBack(): (() => void) | undefined {

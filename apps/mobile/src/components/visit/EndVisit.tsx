@@ -9,7 +9,8 @@ import { Keyboard } from "react-native";
 import { Button, Notice, Section, Sheet } from "@/components/ui";
 import { useCommand } from "@/hooks/command";
 import { useDevice } from "@/hooks/device";
-import { showSummary, useDraft, useIsLeftOpen, useOpenVisit } from "@/hooks/openVisit";
+import { useDraft, useIsLeftOpen, useOpenVisit } from "@/hooks/openVisit";
+import { useShowSummary } from "@/hooks/summary";
 import { useAppNavigation } from "@/navigation/routes";
 import { EndTimeField } from "./EndTimeField";
 import { OutcomeChoice } from "./OutcomeChoice";
@@ -21,6 +22,7 @@ type Asking = "signature" | "outcome" | "endTime" | "outcomeAndEndTime";
 export function EndVisit({ shelf }: { shelf: VisitShelf }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const showSummary = useShowSummary();
   const { visit } = useDevice();
   const startedAt = useDraft((draft) => draft.startedAt);
   const hasOutcome = useDraft((draft) => draft.outcome !== null);
@@ -35,9 +37,8 @@ export function EndVisit({ shelf }: { shelf: VisitShelf }): ReactNode {
     setEndedAt(null);
   };
   const complete = useCommand(async () => {
-    const visitId = await visit.complete(endedAt ?? undefined);
+    await showSummary(await visit.complete(endedAt ?? undefined));
     close();
-    showSummary(navigation, visitId);
   });
   const end = (): void => {
     Keyboard.dismiss();

@@ -4,8 +4,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Chips, Sheet, TextField } from "@/components/ui";
 import { useCommand } from "@/hooks/command";
-import { showSummary } from "@/hooks/openVisit";
-import { useAppNavigation } from "@/navigation/routes";
+import { useShowSummary } from "@/hooks/summary";
 
 const REASONS = ["away", "closed", "declined", "wait", "moved", "travel"] as const;
 
@@ -19,7 +18,7 @@ interface MissedButtonProps {
 /** Asks why, with common reasons and free text. What was typed is still there if the sheet is closed and opened again. */
 export function MissedButton({ record, allowed = () => true }: MissedButtonProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const showSummary = useShowSummary();
   const [open, setOpen] = useState(false);
   const [chosen, setChosen] = useState("");
   const [details, setDetails] = useState("");
@@ -27,9 +26,8 @@ export function MissedButton({ record, allowed = () => true }: MissedButtonProps
     async () => {
       const reason = field.reason.safeParse([chosen, details.trim()].filter(Boolean).join(": "));
       if (!reason.success) throw new Error(reason.error.issues[0]?.message);
-      const visitId = await record(reason.data);
+      await showSummary(await record(reason.data));
       setOpen(false);
-      showSummary(navigation, visitId);
     },
     { toastErrors: false },
   );

@@ -1,11 +1,9 @@
-import { dayPlan, type Reader } from "@fieldvisit/device";
-import { deliveriesAtClose, type Visit } from "@fieldvisit/shared";
+import { deliveriesAtClose } from "@fieldvisit/shared";
 import ArrowRight from "lucide-react-native/icons/arrow-right";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ConnectionBadge } from "@/components/sync/ConnectionBadge";
-import { type NextStop, nextStopOf } from "@/components/today/stops";
-import { Button, Hero, IconTile, Inline, Pill, QueryView, Row, Screen, Section } from "@/components/ui";
+import { Button, Hero, IconTile, Inline, Pill, QueryView, Row, Screen, ScreenArrived, Section } from "@/components/ui";
 import { addressOf } from "@/components/visit/BriefDetails";
 import { NoVisit } from "@/components/visit/NoVisit";
 import { statusLook, visitLook } from "@/components/visit/presentation";
@@ -13,22 +11,10 @@ import { ReceiptCard } from "@/components/visit/ReceiptCard";
 import { RecordState } from "@/components/visit/RecordState";
 import { VisitFlags } from "@/components/visit/VisitFlags";
 import { useDeviceQuery } from "@/hooks/device";
+import { type Summary, summaryOf } from "@/hooks/summary";
 import { useToday } from "@/hooks/time";
 import { formatDuration, formatTime } from "@/i18n";
 import type { ScreenProps } from "@/navigation/routes";
-
-interface Summary {
-  visit: Visit;
-  name: string;
-  next: NextStop | undefined;
-}
-
-async function summaryOf(db: Reader, visitId: string, today: string): Promise<Summary | undefined> {
-  const visit = await db.get("visits", visitId);
-  if (!visit) return undefined;
-  const physician = await db.get("physicians", visit.physicianId);
-  return { visit, name: physician?.name ?? "", next: nextStopOf(await dayPlan(db, today), db.userId) };
-}
 
 function SummaryHero({ visit, name }: Omit<Summary, "next">): ReactNode {
   const { t } = useTranslation();
@@ -69,45 +55,49 @@ export function VisitSummaryScreen({ navigation, route }: ScreenProps<"VisitSumm
   ) : (
     <Button large label={t("visit.toToday")} onPress={toToday} />
   );
+  // The spinner answered the tap, so this arrives whole. Deferred, it would wait for Today's render beneath it.
   return (
-    <Screen
-      title={t("visit.summary.title")}
-      onBack={toToday}
-      actions={<ConnectionBadge />}
-      footer={query.data && footer}
-    >
-      <QueryView query={query} empty={<NoVisit />}>
-        {({ visit, name }) => (
-          <>
-            <SummaryHero {...{ visit, name }} />
-            <RecordState recordId={visitId} />
-            <VisitFlags flags={visit.flags} />
-            {deliveriesAtClose(visit).length > 0 && (
-              <ReceiptCard
-                physicianName={name}
-                day={visit.localDate}
-                deliveries={deliveriesAtClose(visit)}
-                receipt={visit.receipt}
-              />
-            )}
-            {next && (
-              <Section title={t("visit.summary.upNext")}>
-                <Row
-                  icon={String(next.order)}
-                  title={next.physician.name}
-                  detail={addressOf(next.physician)}
-                  onPress={toNext}
+    <ScreenArrived value>
+      {" "}
+      <Screen
+        title={t("visit.summary.title")}
+        onBack={toToday}
+        actions={<ConnectionBadge />}
+        footer={query.data && footer}
+      >
+        <QueryView query={query} empty={<NoVisit />}>
+          {({ visit, name }) => (
+            <>
+              <SummaryHero {...{ visit, name }} />
+              <RecordState recordId={visitId} />
+              <VisitFlags flags={visit.flags} />
+              {deliveriesAtClose(visit).length > 0 && (
+                <ReceiptCard
+                  physicianName={name}
+                  day={visit.localDate}
+                  deliveries={deliveriesAtClose(visit)}
+                  receipt={visit.receipt}
                 />
-              </Section>
-            )}
-            <Button
-              variant="plain"
-              label={t("visit.summary.review")}
-              onPress={() => navigation.navigate("VisitDetail", { visitId })}
-            />
-          </>
-        )}
-      </QueryView>
-    </Screen>
+              )}
+              {next && (
+                <Section title={t("visit.summary.upNext")}>
+                  <Row
+                    icon={String(next.order)}
+                    title={next.physician.name}
+                    detail={addressOf(next.physician)}
+                    onPress={toNext}
+                  />
+                </Section>
+              )}
+              <Button
+                variant="plain"
+                label={t("visit.summary.review")}
+                onPress={() => navigation.navigate("VisitDetail", { visitId })}
+              />
+            </>
+          )}
+        </QueryView>
+      </Screen>
+    </ScreenArrived>
   );
 }
