@@ -52,6 +52,11 @@ export default defineConfig(
           message:
             "Metro bundles the whole package. Import one file: lucide-react-native/icons/map-pin, date-fns/addDays.",
         },
+        {
+          selector:
+            ":matches(JSXFragment, JSXElement[openingElement.name.name!='Text']) > JSXExpressionContainer > Literal",
+          message: "On a phone, text outside <Text> is an error, even a space.",
+        },
       ],
     },
   },

@@ -58,7 +58,6 @@ export function VisitSummaryScreen({ navigation, route }: ScreenProps<"VisitSumm
   // The spinner answered the tap, so this arrives whole. Deferred, it would wait for Today's render beneath it.
   return (
     <ScreenArrived value>
-      {" "}
       <Screen
         title={t("visit.summary.title")}
         onBack={toToday}
