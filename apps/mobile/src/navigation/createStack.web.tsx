@@ -27,14 +27,19 @@ function placeIn(layers: Layer[], key: string): Place | undefined {
 }
 
 /** A tap's frame only brings the new screen to the front. Putting the others away, or unmounting them, follows it. */
+function placeToDraw(now: Place | undefined, before: Place | undefined): Place {
+  if (!now) return "away";
+  return now === "front" ? now : (before ?? now);
+}
+
 function Layers({ layers }: { layers: Layer[] }): ReactNode {
   const drawn = useDrawn(layers);
   const closed = drawn.filter(({ key }) => !placeIn(layers, key));
   return [...layers, ...closed].map(({ key, screen }) => {
     const [now, before] = [placeIn(layers, key), placeIn(drawn, key)];
-    const place = now === "front" ? now : now && (before ?? now);
+    const place = placeToDraw(now, before);
     return (
-      <div key={key} data-screen={place ?? "away"} aria-hidden={now !== "front"} inert={(before ?? now) === "beneath"}>
+      <div key={key} data-screen={place} aria-hidden={now !== "front"} inert={(before ?? now) === "beneath"}>
         {screen}
       </div>
     );
